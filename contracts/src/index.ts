@@ -2,6 +2,7 @@ export * from './account';
 export * from './answer';
 export * from './errors';
 export * from './language-code';
+export * from './languages';
 export * from './limits';
 export * from './note';
 export * from './primitives';
