@@ -1,4 +1,5 @@
 export * from './account';
+export * from './adts';
 export * from './answer';
 export * from './errors';
 export * from './language-code';
