@@ -1,6 +1,7 @@
 export * from './account';
 export * from './adts';
 export * from './answer';
+export * from './duration';
 export * from './errors';
 export * from './language-code';
 export * from './languages';
