@@ -1,0 +1,24 @@
+import { BYTES_PER_SAMPLE, convertSamplesToBytes, SAMPLE_RATE } from './pcm';
+
+const HEADER_BYTE_COUNT = 44;
+const FORMAT_CHUNK_BYTE_COUNT = 16;
+const PCM_FORMAT_TAG = 1;
+const CHANNEL_COUNT = 1;
+
+/** Returns a WAV file of the mono `samples`. */
+export function encodeWav(samples: Int16Array): Buffer<ArrayBuffer> {
+  const header = Buffer.alloc(HEADER_BYTE_COUNT);
+  header.write('RIFF', 0);
+  header.writeUInt32LE(HEADER_BYTE_COUNT - 8 + samples.byteLength, 4);
+  header.write('WAVEfmt ', 8);
+  header.writeUInt32LE(FORMAT_CHUNK_BYTE_COUNT, 16);
+  header.writeUInt16LE(PCM_FORMAT_TAG, 20);
+  header.writeUInt16LE(CHANNEL_COUNT, 22);
+  header.writeUInt32LE(SAMPLE_RATE, 24);
+  header.writeUInt32LE(SAMPLE_RATE * BYTES_PER_SAMPLE, 28);
+  header.writeUInt16LE(BYTES_PER_SAMPLE, 32);
+  header.writeUInt16LE(8 * BYTES_PER_SAMPLE, 34);
+  header.write('data', 36);
+  header.writeUInt32LE(samples.byteLength, 40);
+  return Buffer.concat([header, convertSamplesToBytes(samples)]);
+}
