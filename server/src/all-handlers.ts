@@ -1,0 +1,18 @@
+import { accountHandlers } from './accounts/account-handlers';
+import { getHealth } from './http/health';
+import type { RouteHandlers } from './http/route-handler';
+import { bookmarkHandlers } from './notes/bookmark-handlers';
+import { correctSegment } from './notes/correct-segment';
+import { noteHandlers } from './notes/note-handlers';
+import { getChanges } from './sync/get-changes';
+import { tagHandlers } from './tags/tag-handlers';
+
+export const allHandlers: Partial<RouteHandlers> = {
+  getHealth,
+  getChanges,
+  correctSegment,
+  ...accountHandlers,
+  ...bookmarkHandlers,
+  ...noteHandlers,
+  ...tagHandlers,
+};

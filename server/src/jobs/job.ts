@@ -1,0 +1,60 @@
+import { sql } from 'drizzle-orm';
+import type { ServerContext } from '../context';
+import type { Queryable } from '../database/database';
+
+/** Each pool has its own concurrency, so that one kind of work cannot starve another. */
+export type JobPool = 'speech' | 'language' | 'audio' | 'general';
+
+export interface JobAttempt {
+  /** 1 for the first attempt. */
+  attemptNumber: number;
+  /** Aborted when the worker shuts down and the job has not finished in time. */
+  signal: AbortSignal;
+}
+
+/** A job can run more than once, also concurrently after a lost heartbeat: make it idempotent. */
+export interface Job<Payload> {
+  name: string;
+  pool: JobPool;
+  /** Attempt n + 1 starts e^n seconds after attempt n failed. At most MAX_JOB_ATTEMPTS. */
+  maxAttempts: number;
+  /** A cron expression in UTC, for a job that runs by itself without a payload. */
+  schedule?: string;
+  run(context: ServerContext, payload: Payload, attempt: JobAttempt): Promise<void>;
+  /** Records the failure after the last attempt, also when that attempt's worker was killed. */
+  handleExhaustion?(context: ServerContext, payload: Payload): Promise<void>;
+}
+
+export const MAX_JOB_ATTEMPTS = 20;
+
+/** graphile-worker's limit leaves attempts for `handleExhaustion`, which can fail too. */
+const QUEUE_MAX_ATTEMPTS = MAX_JOB_ATTEMPTS + 5;
+
+export interface EnqueueOptions {
+  /** Lower runs first; a 16-bit integer. Default: 0. */
+  priority?: number;
+  delayMs?: number;
+  /** Replaces a waiting job with this key. A running one finishes, but is not retried. */
+  jobKey?: string;
+  /** Jobs in one named queue run one at a time. */
+  queueName?: string;
+}
+
+/** Pass a transaction to enqueue atomically with its other writes. A payload holds only ids. */
+export async function enqueueJob<Payload>(
+  database: Queryable,
+  job: Job<Payload>,
+  payload: Payload,
+  options: EnqueueOptions = {},
+): Promise<void> {
+  await database.execute(sql`
+    select 1 from graphile_worker.add_job(
+      identifier => ${job.name},
+      payload => ${JSON.stringify(payload)}::json,
+      queue_name => ${options.queueName ?? null},
+      run_at => now() + ${options.delayMs ?? 0} * interval '1 millisecond',
+      max_attempts => ${QUEUE_MAX_ATTEMPTS},
+      job_key => ${options.jobKey ?? null},
+      priority => ${options.priority ?? 0}
+    )`);
+}

@@ -1,0 +1,65 @@
+import { getFullText, type Note, type Segment, type Transcript } from '@sayline/contracts';
+import { runTransaction } from '../database/database';
+import type { RouteHandlers } from '../http/route-handler';
+import { selectWinningEdits } from '../sync/field-edits';
+import { createNote } from './create-note';
+import { deleteNote } from './delete-note';
+import { lockNote } from './note-access';
+import { getNoteForReader } from './note-view';
+import { listSegments } from './segments';
+import { resolveTranscriptionLanguage } from './transcription-languages';
+import { updateNote } from './update-note';
+
+function buildTranscript(note: Note, segments: Segment[]): Transcript | null {
+  if (note.status !== 'done') {
+    return null;
+  }
+  return {
+    noteId: note.id,
+    fullText: getFullText(segments),
+    wordCount: note.wordCount,
+    modelVersion: note.modelVersion ?? '',
+  };
+}
+
+export const noteHandlers: RouteHandlers<'createNote' | 'getNote' | 'updateNote' | 'deleteNote'> = {
+  createNote,
+
+  async getNote(context, { user, note: { id, provisionalText } }) {
+    const note = await getNoteForReader(context, user.id, id);
+    const segments = await listSegments(context.database, id);
+    return {
+      note,
+      segments,
+      transcript: buildTranscript(note, segments),
+      translations: [],
+      answers: [],
+      provisionalText,
+    };
+  },
+
+  async updateNote(context, { user, params: { noteId }, body }) {
+    const language =
+      body.languageRequested &&
+      resolveTranscriptionLanguage(context.config, body.languageRequested);
+    await runTransaction(context.database, async transaction => {
+      await lockNote(transaction, noteId);
+      const edits = await selectWinningEdits(
+        transaction,
+        { userId: user.id, noteId, editedAt: body.editedAt },
+        { title: body.title, mode: body.mode, languageRequested: language },
+      );
+      // Also when every edit lost, so that its phone pulls the winning value again.
+      await updateNote(transaction, noteId, {
+        ...edits,
+        ...(edits.title && { hasCustomTitle: true }),
+      });
+    });
+    return { note: await getNoteForReader(context, user.id, noteId) };
+  },
+
+  deleteNote: ({ database }, { params }) =>
+    runTransaction(database, async transaction => {
+      await deleteNote(transaction, await lockNote(transaction, params.noteId));
+    }),
+};

@@ -1,0 +1,16 @@
+import Fastify, { type FastifyInstance } from 'fastify';
+import type { ServerContext } from '../context';
+
+/** Serves `/metrics` on its own address, apart from the public API. */
+export async function startMetricsServer(
+  context: ServerContext,
+  port: number,
+): Promise<FastifyInstance> {
+  const { registry } = context.metrics;
+  const server = Fastify();
+  server.get('/metrics', async (_request, reply) =>
+    reply.type(registry.contentType).send(await registry.metrics()),
+  );
+  await server.listen({ host: context.config.METRICS_HOST, port });
+  return server;
+}

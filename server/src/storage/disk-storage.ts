@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
+import path from 'node:path';
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { ObjectNotFoundError, type ByteRange, type ObjectStorage } from './object-storage';
+
+function isMissingPathError(error: unknown): boolean {
+  return (error as NodeJS.ErrnoException).code === 'ENOENT';
+}
+
+async function flushDirectory(directory: string): Promise<void> {
+  const handle = await open(directory);
+  await handle.sync().finally(() => handle.close());
+}
+
+export class DiskStorage implements ObjectStorage {
+  constructor(private readonly rootDirectory: string) {}
+
+  async putObject(key: string, body: Uint8Array | Readable): Promise<void> {
+    const filePath = this.getPath(key);
+    const directory = path.dirname(filePath);
+    const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
+    await mkdir(directory, { recursive: true });
+    try {
+      const source = body instanceof Readable ? body : Readable.from([body]);
+      await pipeline(source, createWriteStream(temporaryPath, { flush: true }));
+      await rename(temporaryPath, filePath);
+    } catch (error) {
+      await rm(temporaryPath, { force: true });
+      throw error;
+    }
+    await flushDirectory(directory);
+  }
+
+  async readObject(key: string, range?: ByteRange): Promise<Readable> {
+    try {
+      const handle = await open(this.getPath(key));
+      return handle.createReadStream(range);
+    } catch (error) {
+      throw isMissingPathError(error) ? new ObjectNotFoundError(key) : error;
+    }
+  }
+
+  async getByteCount(key: string): Promise<number> {
+    try {
+      return (await stat(this.getPath(key))).size;
+    } catch (error) {
+      throw isMissingPathError(error) ? new ObjectNotFoundError(key) : error;
+    }
+  }
+
+  async listKeys(prefix: string): Promise<string[]> {
+    try {
+      const entries = await readdir(this.getPath(prefix), { recursive: true, withFileTypes: true });
+      return entries
+        .filter(entry => entry.isFile())
+        .map(entry => path.relative(this.rootDirectory, path.join(entry.parentPath, entry.name)))
+        .sort();
+    } catch (error) {
+      if (isMissingPathError(error)) {
+        return [];
+      }
+      throw error;
+    }
+  }
+
+  async deleteObject(key: string): Promise<void> {
+    await rm(this.getPath(key), { force: true });
+  }
+
+  async deletePrefix(prefix: string): Promise<void> {
+    await rm(this.getPath(prefix), { recursive: true, force: true, maxRetries: 3 });
+  }
+
+  private getPath(key: string): string {
+    return path.join(this.rootDirectory, key);
+  }
+}
