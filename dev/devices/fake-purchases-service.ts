@@ -7,7 +7,7 @@ import type {
 import type { Unsubscribe } from '@sayline/app/src/services/unsubscribe';
 import { PRODUCT_IDS, type ProductId } from '@sayline/contracts';
 import { v4 as createUuid } from 'uuid';
-import { Emitter } from './emitter';
+import { Emitter } from '@sayline/app/src/services/emitter';
 import { assertOnline, type ScenarioStore } from './scenario';
 
 const DISPLAY_PRICES: Record<ProductId, string> = {

@@ -1,5 +1,5 @@
 import type { AudioRecorder, AudioRecorderEvent } from '@sayline/app/src/services/audio-recorder';
-import { Emitter } from './emitter';
+import { Emitter } from '@sayline/app/src/services/emitter';
 import type { ScenarioStore } from './scenario';
 
 /** A recorder that an incoming call interrupts, and that cannot start during one. */

@@ -3,7 +3,7 @@ import type {
   ExternalAudioFile,
 } from '@sayline/app/src/services/audio-file-source';
 import type { Unsubscribe } from '@sayline/app/src/services/unsubscribe';
-import { OpenedFileQueue } from '../opened-file-queue';
+import { OpenedFileQueue } from '@sayline/app/src/services/opened-file-queue';
 import type { IndexedDbFileStore } from './indexed-db-file-store';
 
 /** A file input is the picker, and dropping a file on the page is "Open in Sayline". */

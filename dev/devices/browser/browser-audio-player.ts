@@ -1,5 +1,5 @@
 import type { AudioPlayer, AudioPlayerEvent } from '@sayline/app/src/services/audio-player';
-import { Emitter } from '../emitter';
+import { Emitter } from '@sayline/app/src/services/emitter';
 import type { IndexedDbFileStore } from './indexed-db-file-store';
 
 export class BrowserAudioPlayer extends Emitter<AudioPlayerEvent> implements AudioPlayer {

@@ -4,7 +4,7 @@ import type {
 } from '@sayline/app/src/services/audio-file-source';
 import type { FileStore } from '@sayline/app/src/services/file-store';
 import type { Unsubscribe } from '@sayline/app/src/services/unsubscribe';
-import { OpenedFileQueue } from '../opened-file-queue';
+import { OpenedFileQueue } from '@sayline/app/src/services/opened-file-queue';
 
 export interface FakeFile {
   name: string;

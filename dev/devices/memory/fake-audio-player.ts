@@ -1,6 +1,6 @@
 import type { AudioPlayer, AudioPlayerEvent } from '@sayline/app/src/services/audio-player';
 import type { FileStore } from '@sayline/app/src/services/file-store';
-import { Emitter } from '../emitter';
+import { Emitter } from '@sayline/app/src/services/emitter';
 
 interface Playback {
   path: string;

@@ -13,7 +13,7 @@ import type {
 } from '@sayline/app/src/services/recording-notification';
 import type { SecureStore } from '@sayline/app/src/services/secure-store';
 import type { SharedFile, ShareSheet } from '@sayline/app/src/services/share-sheet';
-import { Emitter } from '../emitter';
+import { Emitter } from '@sayline/app/src/services/emitter';
 import type { ScenarioStore } from '../scenario';
 
 type HapticFeedback = Parameters<Haptics['trigger']>[0];
