@@ -16,6 +16,19 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_google_subject_unique" UNIQUE("google_subject")
 );
 --> statement-breakpoint
+CREATE TABLE "answers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"note_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"prompt" text NOT NULL,
+	"points" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"transcript_revision" integer NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"error_code" text,
+	"model_version" text,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "purchases" (
 	"platform" text NOT NULL,
 	"transaction_id" text NOT NULL,
@@ -28,6 +41,12 @@ CREATE TABLE "purchases" (
 CREATE TABLE "job_heartbeats" (
 	"job_id" bigint PRIMARY KEY NOT NULL,
 	"updated_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "model_request_windows" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"started_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"request_count" integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "bookmarks" (
@@ -159,6 +178,28 @@ CREATE TABLE "teams" (
 	CONSTRAINT "teams_owner_id_unique" UNIQUE("owner_id")
 );
 --> statement-breakpoint
+CREATE TABLE "translated_segments" (
+	"translation_id" uuid NOT NULL,
+	"index" integer NOT NULL,
+	"text" text NOT NULL,
+	"source_text" text NOT NULL,
+	CONSTRAINT "translated_segments_translation_id_index_pk" PRIMARY KEY("translation_id","index")
+);
+--> statement-breakpoint
+CREATE TABLE "translations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"note_id" uuid NOT NULL,
+	"target_language" text NOT NULL,
+	"transcript_revision" integer NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"error_code" text,
+	"progress" real DEFAULT 0 NOT NULL,
+	"has_all_segments" boolean DEFAULT false NOT NULL,
+	"model_version" text,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "translations_note_language_unique" UNIQUE("note_id","target_language")
+);
+--> statement-breakpoint
 CREATE TABLE "usage_entries" (
 	"note_id" uuid NOT NULL,
 	"charge_key" text NOT NULL,
@@ -169,7 +210,9 @@ CREATE TABLE "usage_entries" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "answers" ADD CONSTRAINT "answers_note_id_notes_id_fk" FOREIGN KEY ("note_id") REFERENCES "public"."notes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "model_request_windows" ADD CONSTRAINT "model_request_windows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookmarks" ADD CONSTRAINT "bookmarks_note_id_notes_id_fk" FOREIGN KEY ("note_id") REFERENCES "public"."notes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_notes" ADD CONSTRAINT "deleted_notes_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "notes_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -190,9 +233,13 @@ ALTER TABLE "invitations" ADD CONSTRAINT "invitations_team_id_teams_id_fk" FOREI
 ALTER TABLE "team_seats" ADD CONSTRAINT "team_seats_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_seats" ADD CONSTRAINT "team_seats_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "translated_segments" ADD CONSTRAINT "translated_segments_translation_id_translations_id_fk" FOREIGN KEY ("translation_id") REFERENCES "public"."translations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "translations" ADD CONSTRAINT "translations_note_id_notes_id_fk" FOREIGN KEY ("note_id") REFERENCES "public"."notes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "usage_entries" ADD CONSTRAINT "usage_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_email_index" ON "users" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "answers_note_id_index" ON "answers" USING btree ("note_id");--> statement-breakpoint
+CREATE INDEX "answers_pending_index" ON "answers" USING btree ("note_id") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "purchases_user_id_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "deleted_notes_owner_id_index" ON "deleted_notes" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "notes_owner_id_index" ON "notes" USING btree ("owner_id");--> statement-breakpoint
@@ -204,4 +251,5 @@ CREATE INDEX "note_tags_tag_id_index" ON "note_tags" USING btree ("tag_id");--> 
 CREATE INDEX "removed_tags_owner_id_index" ON "removed_tags" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "removed_tags_merged_into_id_index" ON "removed_tags" USING btree ("merged_into_id");--> statement-breakpoint
 CREATE INDEX "team_seats_team_id_index" ON "team_seats" USING btree ("team_id");--> statement-breakpoint
+CREATE INDEX "translations_pending_index" ON "translations" USING btree ("note_id") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "usage_entries_user_id_month_index" ON "usage_entries" USING btree ("user_id","month");
