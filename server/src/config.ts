@@ -1,5 +1,6 @@
 import { languageCodeSchema } from '@sayline/contracts';
 import { z } from 'zod';
+import { MIN_CONTEXT_TOKENS } from './inference/token-budget';
 import { StartupError } from './startup-error';
 
 export type Environment = Record<string, string | undefined>;
@@ -26,7 +27,7 @@ export const serverConfigSchema = z.object({
   SPEECH_CONCURRENCY: positiveIntegerSchema.default(4),
   SPEECH_EXTRA_LANGUAGES: listSchema.pipe(z.array(languageCodeSchema)).default([]),
   LLM_CONCURRENCY: positiveIntegerSchema.default(4),
-  LLM_CONTEXT_TOKENS: z.coerce.number().int().min(4096).default(4096),
+  LLM_CONTEXT_TOKENS: z.coerce.number().int().min(MIN_CONTEXT_TOKENS).default(MIN_CONTEXT_TOKENS),
 });
 export type ServerConfig = z.infer<typeof serverConfigSchema>;
 

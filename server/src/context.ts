@@ -1,4 +1,5 @@
 import { execa } from 'execa';
+import pLimit, { type LimitFunction } from 'p-limit';
 import type { Logger } from 'pino';
 import type { IdTokenVerifier } from './accounts/id-token-verifier';
 import type { StoreVerifiers } from './billing/store-verifier';
@@ -25,6 +26,8 @@ export interface ServerDependencies {
 export interface ServerContext extends ServerDependencies {
   database: Database;
   metrics: Metrics;
+  /** Keeps the language-model requests of all jobs in this process within LLM_CONCURRENCY. */
+  languageModelLimit: LimitFunction;
 }
 
 async function assertProgramInstalled(program: string): Promise<void> {
@@ -41,7 +44,12 @@ export async function openServerContext(dependencies: ServerDependencies): Promi
   await assertProgramInstalled('ffprobe');
   const database = await connectDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
   await migrateDatabase(database, config.DATABASE_URL, logger);
-  return { ...dependencies, database, metrics: createMetrics(database) };
+  return {
+    ...dependencies,
+    database,
+    metrics: createMetrics(database),
+    languageModelLimit: pLimit(config.LLM_CONCURRENCY),
+  };
 }
 
 export async function closeServerContext(context: ServerContext): Promise<void> {

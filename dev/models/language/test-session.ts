@@ -3,7 +3,12 @@ import type { ModelSession } from '@sayline/server/src/inference/model-session';
 import pLimit from 'p-limit';
 
 export function createTestSession(model: LanguageModel, concurrency = 4): ModelSession {
-  return { model, limit: pLimit(concurrency), signal: new AbortController().signal };
+  return {
+    model,
+    limit: pLimit(concurrency),
+    signal: new AbortController().signal,
+    isPending: async () => true,
+  };
 }
 
 export function createLines(texts: readonly string[]): IndexedText[] {

@@ -10,7 +10,7 @@ const ENCLOSING_QUOTES = /^["“„«「]([^"“”„«»「」]*)["”“»」
 
 /** Titles a transcript from excerpts of its start, middle and end. The result can be empty. */
 export async function generateTitle(
-  { model, limit, signal }: ModelSession,
+  { model, limit, signal }: Omit<ModelSession, 'isPending'>,
   language: string | null,
   segments: IndexedText[],
 ): Promise<string> {

@@ -10,6 +10,12 @@ export interface ModelSession {
   /** Shared by all jobs of the process; bounds the simultaneous requests. */
   limit: LimitFunction;
   signal: AbortSignal;
+  /** Resolves to false once the job's result is no longer needed, such as after a deletion. */
+  isPending(): Promise<boolean>;
+}
+
+export class JobCancelledError extends Error {
+  override name = 'JobCancelledError';
 }
 
 /**
@@ -18,7 +24,7 @@ export interface ModelSession {
  * the running ones finish before the returned promise rejects.
  */
 export async function mapBatches<Batch, Result>(
-  { limit, signal }: ModelSession,
+  { limit, signal, isPending }: ModelSession,
   batches: readonly Batch[],
   mapBatch: (batch: Batch) => Promise<Result>,
 ): Promise<Result[]> {
@@ -33,6 +39,9 @@ export async function mapBatches<Batch, Result>(
       }
       try {
         signal.throwIfAborted();
+        if (!(await isPending())) {
+          throw new JobCancelledError('Job is no longer pending');
+        }
         results[index] = await limit(() => mapBatch(batch));
       } catch (error) {
         errors.push(error);

@@ -8,6 +8,8 @@ import { createQueueLogger } from './queue-logger';
 
 const AUDIO_CONCURRENCY = 4;
 const GENERAL_CONCURRENCY = 8;
+/** Language jobs take turns per request, so with spare slots a short job passes the long ones. */
+const LANGUAGE_SPARE_JOB_COUNT = 20;
 const POLL_INTERVAL_MS = 1000;
 /** After this time, a shutdown aborts the jobs that are still running, and they are retried. */
 const DRAIN_TIMEOUT_MS = 20_000;
@@ -25,7 +27,7 @@ export async function startWorker(context: ServerContext, jobs: Job<unknown>[]):
   const { config, logger } = context;
   const concurrencyByPool: Record<JobPool, number> = {
     speech: config.SPEECH_CONCURRENCY,
-    language: config.LLM_CONCURRENCY,
+    language: config.LLM_CONCURRENCY + LANGUAGE_SPARE_JOB_COUNT,
     audio: AUDIO_CONCURRENCY,
     general: GENERAL_CONCURRENCY,
   };

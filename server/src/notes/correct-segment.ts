@@ -5,6 +5,7 @@ import { ApiError } from '../http/api-error';
 import type { RouteHandler } from '../http/route-handler';
 import { claimFieldEdit } from '../sync/field-edits';
 import { countWords } from '../transcription/word-count';
+import { refreshTranslations } from '../translations/refresh-translations';
 import { lockNote } from './note-access';
 import { updateNote } from './update-note';
 
@@ -32,6 +33,7 @@ export const correctSegment: RouteHandler<'correctSegment'> = (
     if (isLatestEdit && text !== segment.text) {
       await transaction.update(segments).set({ text, isCorrected: true }).where(isTargetSegment);
       wordCount += countWords(text) - countWords(segment.text);
+      await refreshTranslations(transaction, noteId);
     }
     const segmentRange = { start: segmentIndex, end: segmentIndex + 1 };
     await updateNote(transaction, noteId, { wordCount }, { segmentRange });

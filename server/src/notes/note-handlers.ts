@@ -1,7 +1,9 @@
 import { getFullText, type Note, type Segment, type Transcript } from '@sayline/contracts';
+import { listAnswers } from '../answers/answer-view';
 import { runTransaction } from '../database/database';
 import type { RouteHandlers } from '../http/route-handler';
 import { selectWinningEdits } from '../sync/field-edits';
+import { listTranslations } from '../translations/translation-view';
 import { createNote } from './create-note';
 import { deleteNote } from './delete-note';
 import { lockNote } from './note-access';
@@ -32,8 +34,8 @@ export const noteHandlers: RouteHandlers<'createNote' | 'getNote' | 'updateNote'
       note,
       segments,
       transcript: buildTranscript(note, segments),
-      translations: [],
-      answers: [],
+      translations: await listTranslations(context.database, id),
+      answers: await listAnswers(context.database, id),
       provisionalText,
     };
   },

@@ -1,9 +1,11 @@
 import { SEGMENT_PAGE_SIZE, type SyncChange } from '@sayline/contracts';
+import { loadAnswerChanges } from '../answers/answer-view';
 import type { ServerContext } from '../context';
 import type { SyncChangeRow, SyncEntityType } from '../database/schema/sync';
 import { listSegments } from '../notes/segments';
 import { listNotesForReader } from '../notes/note-view';
 import { loadTagChanges } from '../tags/tag-changes';
+import { loadTranslationChanges } from '../translations/translation-view';
 
 /** Returns the current state of the entities that `rows` name, as `userId` may see it. */
 type ChangeLoader = (
@@ -45,6 +47,11 @@ const loadSegmentPageChanges: ChangeLoader = async ({ database }, _userId, rows)
 const CHANGE_LOADERS: [SyncEntityType, ChangeLoader][] = [
   ['tag', ({ database }, _userId, rows) => loadTagChanges(database, getEntityIds(rows))],
   ['segment_page', loadSegmentPageChanges],
+  [
+    'translation',
+    ({ database }, _userId, rows) => loadTranslationChanges(database, getEntityIds(rows)),
+  ],
+  ['answer', ({ database }, _userId, rows) => loadAnswerChanges(database, getEntityIds(rows))],
   ['note', loadNoteChanges],
 ];
 
