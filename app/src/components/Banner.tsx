@@ -1,0 +1,77 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { joinClassNames } from './class-names';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Text, type TextColor } from './Text';
+import { useAnnouncement } from './use-announcement';
+
+const TONES = {
+  info: { className: 'bg-selection', color: 'link', icon: Info },
+  warning: { className: 'bg-warning-surface', color: 'warning', icon: TriangleAlert },
+  danger: { className: 'bg-danger-surface', color: 'danger', icon: CircleAlert },
+} satisfies Record<string, { className: string; color: TextColor; icon: LucideIcon }>;
+
+interface BannerProps {
+  tone: keyof typeof TONES;
+  icon?: LucideIcon;
+  title?: string;
+  message: string;
+  action?: { label: string; onPress(): void };
+  onDismiss?(): void;
+  className?: string;
+}
+
+export function Banner({
+  tone,
+  icon = TONES[tone].icon,
+  title,
+  message,
+  action,
+  onDismiss,
+  className,
+}: BannerProps): ReactElement {
+  const { t } = useTranslation();
+  const { className: toneClassName, color } = TONES[tone];
+  useAnnouncement(title ? `${title} ${message}` : message);
+
+  return (
+    <View
+      className={joinClassNames(
+        'flex-row items-center rounded-input pl-3',
+        toneClassName,
+        className,
+      )}
+    >
+      <Icon icon={icon} color={color} size={18} />
+      <Text
+        role={tone === 'danger' ? 'alert' : 'status'}
+        variant="caption"
+        color={color}
+        className="flex-1 px-2.5 py-2.5"
+      >
+        {title !== undefined && <Text weight="bold">{title} </Text>}
+        {message}
+      </Text>
+      {action && (
+        <Pressable
+          role="button"
+          aria-label={action.label}
+          onPress={() => action.onPress()}
+          className="min-h-11 min-w-11 max-w-[45%] justify-center pl-1 pr-3 active:opacity-60"
+        >
+          <Text variant="caption" weight="bold" color={color} className="text-center underline">
+            {action.label}
+          </Text>
+        </Pressable>
+      )}
+      {onDismiss && <IconButton icon={X} label={t('dismiss')} color={color} onPress={onDismiss} />}
+    </View>
+  );
+}

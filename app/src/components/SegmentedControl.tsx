@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+import { joinClassNames } from './class-names';
+import { Text } from './Text';
+
+interface SegmentedControlProps<Value extends string> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange(value: Value): void;
+  /** `tabs` switches between views; `radio` sets a value. */
+  kind?: 'radio' | 'tabs';
+}
+
+/** Scrolls sideways when long labels or large text exceed its width. */
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  kind = 'radio',
+}: SegmentedControlProps<Value>): ReactElement {
+  const isTabs = kind === 'tabs';
+  return (
+    <View
+      role={isTabs ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      className="max-w-full overflow-hidden rounded-input bg-input-background"
+    >
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="grow px-[3px]"
+      >
+        {options.map(option => {
+          const isSelected = option.value === value;
+          return (
+            <Pressable
+              key={option.value}
+              role={isTabs ? 'tab' : 'radio'}
+              aria-label={option.label}
+              aria-selected={isTabs ? isSelected : undefined}
+              aria-checked={isTabs ? undefined : isSelected}
+              onPress={() => onChange(option.value)}
+              className="min-h-11 min-w-11 grow py-[3px] active:opacity-60"
+            >
+              <View
+                className={joinClassNames(
+                  'grow items-center justify-center rounded-[9px] py-1',
+                  isTabs ? 'px-2' : 'px-5',
+                  isSelected ? 'bg-raised' : 'bg-transparent',
+                )}
+              >
+                <Text weight="medium" color={isSelected ? 'foreground' : 'muted-foreground'}>
+                  {option.label}
+                </Text>
+              </View>
+            </Pressable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}

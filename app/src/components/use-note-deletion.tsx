@@ -1,0 +1,68 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { UNDO_WINDOW_MS } from '../database/actions/note-actions';
+import type { LocalNote } from '../database/types';
+import { useErrorMessage } from '../i18n/use-error-message';
+import { useActions } from '../session/use-session';
+import { ConfirmDialog } from './ConfirmDialog';
+import { useToast } from './ToastProvider';
+
+interface DeletionRequest {
+  note: Pick<LocalNote, 'id' | 'title'>;
+  onConfirmed?(): void;
+}
+
+interface NoteDeletion {
+  /** Asks for confirmation. `onConfirmed` runs just before the note disappears. */
+  requestDeletion(note: DeletionRequest['note'], onConfirmed?: () => void): void;
+  /** The caller renders this. */
+  deletionDialog: ReactElement | null;
+}
+
+export function useNoteDeletion(): NoteDeletion {
+  const { t } = useTranslation(['notes', 'common']);
+  const actions = useActions();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const [request, setRequest] = useState<DeletionRequest | null>(null);
+
+  const requestDeletion = useCallback<NoteDeletion['requestDeletion']>(
+    (note, onConfirmed) => setRequest({ note, onConfirmed }),
+    [],
+  );
+
+  function showError(error: unknown): void {
+    showToast({ message: getErrorMessage(error) });
+  }
+
+  async function undoDeletion(noteId: string): Promise<void> {
+    const isRestored = await actions.undoDeleteNote(noteId);
+    if (!isRestored) {
+      showToast({ message: t('deletion.tooLate') });
+    }
+  }
+
+  async function deleteNote({ note, onConfirmed }: DeletionRequest): Promise<void> {
+    setRequest(null);
+    onConfirmed?.();
+    await actions.deleteNote(note.id);
+    showToast({
+      message: t('deletion.deleted'),
+      durationMs: UNDO_WINDOW_MS,
+      action: { label: t('common:undo'), onPress: () => undoDeletion(note.id).catch(showError) },
+    });
+  }
+
+  const deletionDialog = request && (
+    <ConfirmDialog
+      isOpen
+      title={t('deletion.title')}
+      message={t('deletion.message', { title: request.note.title })}
+      confirmLabel={t('deletion.confirm')}
+      onConfirm={() => deleteNote(request).catch(showError)}
+      onCancel={() => setRequest(null)}
+    />
+  );
+
+  return { requestDeletion, deletionDialog };
+}

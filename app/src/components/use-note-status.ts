@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { isNoteHeld } from '../database/local-note';
+import type { LocalNote } from '../database/types';
+import { useFormatters } from '../i18n/use-formatters';
+import { useSyncStatus } from '../session/use-session';
+import type { StatusTone } from './StatusBadge';
+
+export interface NoteStatusDisplay {
+  label: string;
+  tone: StatusTone;
+  /** Set while measured work is running. */
+  progress?: number;
+}
+
+export function useNoteStatus(note: LocalNote): NoteStatusDisplay {
+  const { t } = useTranslation('notes');
+  const { formatPercent } = useFormatters();
+  const { uploadWaitReason } = useSyncStatus();
+
+  function describeProgress(
+    key: 'uploading' | 'transcribing',
+    progress: number,
+  ): NoteStatusDisplay {
+    const label = t(`status.${key}`, { percent: formatPercent(progress) });
+    return { label, tone: 'active', progress };
+  }
+
+  if (note.isRecording) {
+    return { label: t('status.recording'), tone: 'danger' };
+  }
+  if (isNoteHeld(note)) {
+    return { label: t('status.held'), tone: 'warning' };
+  }
+  if (note.isUploadPending && uploadWaitReason) {
+    const key = uploadWaitReason === 'wifi' ? 'waitingForWifi' : 'waitingForConnection';
+    return { label: t(`status.${key}`), tone: 'warning' };
+  }
+  if (note.retranscription?.status === 'pending') {
+    return describeProgress('transcribing', note.retranscription.progress);
+  }
+  switch (note.status) {
+    case 'uploading':
+    case 'transcribing':
+      return describeProgress(note.status, note.progress);
+    case 'draft':
+    case 'queued':
+      return { label: t(`status.${note.status}`), tone: 'neutral' };
+    case 'done':
+      return { label: t('status.done'), tone: 'success' };
+    case 'failed':
+      return { label: t('status.failed'), tone: 'danger' };
+  }
+}

@@ -1,0 +1,48 @@
+import type { ApiErrorCode } from '../../../api/api-error';
+
+export type ErrorMessageKey = ApiErrorCode | 'unknown';
+
+export const errorsMessages: Record<ErrorMessageKey, string> = {
+  offline: 'Sayline can’t connect. Check your connection and try again.',
+  timeout: 'The connection is too slow right now. Try again in a moment.',
+  unknown: 'Something went wrong. Please try again.',
+  invalid_response:
+    'Sayline got an answer it couldn’t read. Check your connection or update the app.',
+  recording_in_progress: 'Stop the current recording first.',
+  invalid_request: 'Sayline couldn’t accept that. Check what you entered and try again.',
+  unauthenticated: 'Please sign in again. Your notes are safe on this phone.',
+  invalid_id_token: 'Google couldn’t confirm who you are. Please try again.',
+  usage_limit_exceeded: 'This needs more minutes than you have left this month.',
+  plan_required: 'This needs the Teams plan.',
+  forbidden: 'Only the owner can do this.',
+  not_found: 'This is no longer available.',
+  byte_count_mismatch: 'The upload was interrupted. Try again to finish it.',
+  audio_already_complete: 'This recording has already been uploaded.',
+  audio_not_ready: 'The audio isn’t ready yet. Try again in a moment.',
+  transcript_not_ready: 'The transcript isn’t finished yet. Try again when it’s done.',
+  transcript_revision_mismatch: 'The transcript was replaced in the meantime.',
+  count_limit_exceeded: 'You’ve reached the most that Sayline can keep. Delete one to add another.',
+  seat_limit_reached: 'All seats are taken. Remove a member or an invitation first.',
+  already_team_member: 'This person is already in a team.',
+  receipt_bound_to_other_account: 'This purchase belongs to another Sayline account.',
+  note_deleted: 'This note has been deleted.',
+  request_too_large: 'That’s too long. Shorten it and try again.',
+  audio_too_large: 'This file is larger than 500 MB. Choose a smaller one.',
+  untranscribed_audio_limit_exceeded:
+    'Too much audio is waiting to be transcribed. Transcribe or delete some notes first.',
+  unsupported_media_type: 'Sayline can’t read this type of file.',
+  audio_empty: 'This recording has no audio in it.',
+  audio_unsupported: 'Sayline can’t read this file. Use M4A, MP3, WAV, AAC or OGG.',
+  audio_damaged: 'This audio is damaged and can’t be read. Try another copy of the file.',
+  audio_too_long: 'This audio is longer than 12 hours. Split it and import the parts.',
+  transcript_empty: 'No speech was found in this recording.',
+  language_unsupported: 'This language isn’t available. Choose another one.',
+  same_language: 'The note is already in this language. Choose another one.',
+  invalid_receipt: 'The store couldn’t confirm this purchase. Try Restore purchases.',
+  rate_limited: 'That was a lot at once. Wait a minute and try again.',
+  internal_error: 'Something went wrong on our side. Please try again.',
+  service_unavailable: 'Sayline is unavailable right now. Try again in a few minutes.',
+  recognizer_unavailable: 'Transcription is unavailable right now. Try again in a few minutes.',
+  model_unavailable: 'The AI is unavailable right now. Try again in a few minutes.',
+  store_unavailable: 'The store can’t be reached right now. Try again in a few minutes.',
+};

@@ -1,0 +1,12 @@
+import { createContext, useContext } from 'react';
+import type { Formatters } from './formatters';
+
+export const FormattersContext = createContext<Formatters | null>(null);
+
+export function useFormatters(): Formatters {
+  const formatters = useContext(FormattersContext);
+  if (!formatters) {
+    throw new Error('useFormatters was called outside I18nProvider');
+  }
+  return formatters;
+}

@@ -1,0 +1,15 @@
+// Jest has no native views, so each UI library runs with the test mode that it publishes.
+require('react-native-reanimated').setUpTests();
+require('@shopify/flash-list/jestSetup');
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// The first render of a screen loads its modules lazily, which takes seconds on a busy machine.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
