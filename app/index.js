@@ -1,0 +1,13 @@
+import { AppRegistry } from 'react-native';
+import { App } from './App';
+import { name as appName } from './app.json';
+import { APP_SETTINGS } from './src/app-settings';
+import { createNativeServices } from './src/native/native-services';
+
+const services = createNativeServices(APP_SETTINGS);
+
+function Root() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);

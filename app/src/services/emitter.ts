@@ -1,0 +1,21 @@
+import type { Unsubscribe } from './unsubscribe';
+
+/** The `subscribe` method of a device interface. */
+export class Emitter<Event> {
+  private readonly listeners = new Set<(event: Event) => void>();
+
+  get hasListeners(): boolean {
+    return this.listeners.size > 0;
+  }
+
+  subscribe(listener: (event: Event) => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => {
+      this.listeners.delete(listener);
+    };
+  }
+
+  emit(event: Event): void {
+    [...this.listeners].forEach(listener => listener(event));
+  }
+}
