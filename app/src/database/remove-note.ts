@@ -1,0 +1,43 @@
+import { eq } from 'drizzle-orm';
+import type { FileStore } from '../services/file-store';
+import { getNoteDirectory } from './audio-paths';
+import type { Transaction } from './local-database';
+import { addPendingChange } from './pending-changes';
+import * as schema from './schema';
+
+export interface NoteFiles {
+  userId: string;
+  fileStore: FileStore;
+}
+
+const DEPENDENT_TABLES = [
+  schema.segments,
+  schema.translations,
+  schema.answers,
+  schema.noteTags,
+  schema.outbox,
+  schema.refusedChanges,
+  schema.searchDocuments,
+  schema.searchQueue,
+];
+
+/** Removes the note from this phone, with its audio and its unsent changes. */
+export async function removeNote(tx: Transaction, files: NoteFiles, noteId: string): Promise<void> {
+  // The files go first: when the app is killed here, the removal runs again and nothing is left.
+  await files.fileStore.remove(getNoteDirectory(files.userId, noteId));
+  await tx.db.delete(schema.notes).where(eq(schema.notes.id, noteId));
+  for (const table of DEPENDENT_TABLES) {
+    await tx.db.delete(table).where(eq(table.noteId, noteId));
+  }
+  tx.publish('notes', `note:${noteId}`, 'note_tags', 'refused_changes');
+}
+
+/** Removes the note from this phone and queues its deletion on the server. */
+export async function deleteNotePermanently(
+  tx: Transaction,
+  files: NoteFiles,
+  noteId: string,
+): Promise<void> {
+  await removeNote(tx, files, noteId);
+  await addPendingChange(tx, { type: 'deleteNote', params: { noteId } });
+}

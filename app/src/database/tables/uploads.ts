@@ -1,0 +1,59 @@
+import { and, count, eq, isNotNull, not, or, sql, sum } from 'drizzle-orm';
+import type { SqlDatabase, Transaction } from '../local-database';
+import { notes, outbox } from '../schema';
+import type { StorageUsage, UnsyncedWork } from '../types';
+
+const isAudioOnServer = sql`${notes.serverNote} ->> 'remoteAudioKey' IS NOT NULL`;
+
+/** Local audio that the server can serve again. */
+export const isAudioRemovable = and(isNotNull(notes.localAudioPath), isAudioOnServer);
+
+/** Queues the notes that were refused for lack of minutes again. */
+export async function resumeHeldNotes(tx: Transaction): Promise<void> {
+  const isHeldByPhone = sql`${notes.uploadErrorCode} IN
+    ('usage_limit_exceeded', 'untranscribed_audio_limit_exceeded')`;
+  const isHeldByServer = sql`${notes.serverNote} ->> 'errorCode' = 'usage_limit_exceeded'
+    AND ${notes.serverNote} ->> 'status' = 'draft' AND ${notes.serverNote} ->> 'isAudioComplete'`;
+  const rows = await tx.db
+    .update(notes)
+    .set({ uploadState: 'waiting', uploadErrorCode: null })
+    .where(or(isHeldByPhone, isHeldByServer))
+    .returning({ id: notes.id });
+  for (const { id } of rows) {
+    tx.publish('uploads', 'notes', `note:${id}`);
+  }
+}
+
+export async function getStorageUsage(db: SqlDatabase): Promise<StorageUsage> {
+  const [usage] = await db
+    .select({
+      total: sum(notes.localByteCount),
+      removable: sum(sql`iif(${isAudioOnServer}, ${notes.localByteCount}, 0)`),
+    })
+    .from(notes)
+    .where(isNotNull(notes.localAudioPath));
+  return {
+    totalByteCount: Number(usage?.total ?? 0),
+    removableByteCount: Number(usage?.removable ?? 0),
+  };
+}
+
+/** What exists only on this phone. */
+export async function getUnsyncedWork(db: SqlDatabase): Promise<UnsyncedWork> {
+  const [recordings] = await db
+    .select({ count: count() })
+    .from(notes)
+    .where(and(isNotNull(notes.localAudioPath), not(sql`(${isAudioOnServer})`)));
+  const [changes] = await db
+    .select({ count: count() })
+    .from(outbox)
+    .where(and(eq(outbox.isSent, false), sql`${outbox.change} ->> 'type' != 'createNote'`));
+  const [deletions] = await db
+    .select({ count: count() })
+    .from(notes)
+    .where(isNotNull(notes.deleteAtMs));
+  return {
+    recordingCount: recordings?.count ?? 0,
+    changeCount: (changes?.count ?? 0) + (deletions?.count ?? 0),
+  };
+}

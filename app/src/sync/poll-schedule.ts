@@ -1,0 +1,57 @@
+import { sql } from 'drizzle-orm';
+import type { SqlDatabase } from '../database/local-database';
+
+const FIRST_DELAY_MS = 200;
+const DELAY_FACTOR = 1.25;
+const MAX_DELAY_WITH_PROGRESS_MS = 1000;
+const MAX_DELAY_MS = 5000;
+/** Fetches a recording's segments as it runs, so that few are left to pull after Stop. */
+const RECORDING_DELAY_MS = 15_000;
+/** A note gets its generated title after it is done, and no state announces that. */
+const TITLE_DELAYS_MS = [1500, 5000, 15_000];
+
+export interface PendingWork {
+  isTranscribing: boolean;
+  isGenerating: boolean;
+  isRecording: boolean;
+}
+
+export async function getPendingWork(db: SqlDatabase): Promise<PendingWork> {
+  const [isTranscribing, isGenerating, isRecording] = await db.get<number[]>(sql`
+    SELECT
+      EXISTS (SELECT 1 FROM notes WHERE is_processing = 1),
+      EXISTS (SELECT 1 FROM answers WHERE is_pending = 1)
+        OR EXISTS (SELECT 1 FROM translations WHERE is_pending = 1),
+      EXISTS (SELECT 1 FROM notes WHERE is_recording = 1)
+  `);
+  return {
+    isTranscribing: isTranscribing === 1,
+    isGenerating: isGenerating === 1,
+    isRecording: isRecording === 1,
+  };
+}
+
+/** Decides when to pull again: quickly after work starts, slower as it lasts, never when idle. */
+export class PollSchedule {
+  private delayMs = FIRST_DELAY_MS;
+  private titleDelaysMs: number[] = [];
+
+  /** Call when the server has started work whose result the user is waiting for. */
+  restart(): void {
+    this.delayMs = FIRST_DELAY_MS;
+  }
+
+  getNextDelayMs(work: PendingWork, hasReceivedChanges: boolean): number | null {
+    if (work.isTranscribing) {
+      this.titleDelaysMs = [...TITLE_DELAYS_MS];
+    }
+    if (work.isTranscribing || work.isGenerating) {
+      const maxDelayMs = hasReceivedChanges ? MAX_DELAY_WITH_PROGRESS_MS : MAX_DELAY_MS;
+      const delayMs = Math.min(this.delayMs, maxDelayMs);
+      this.delayMs = delayMs * DELAY_FACTOR;
+      return delayMs;
+    }
+    this.restart();
+    return this.titleDelaysMs.shift() ?? (work.isRecording ? RECORDING_DELAY_MS : null);
+  }
+}
