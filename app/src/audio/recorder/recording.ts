@@ -1,0 +1,84 @@
+import type { RecordingActions } from '../../database/actions/recording-actions';
+import type { AppServices } from '../../services/app-services';
+import { getPeaks } from './levels';
+import { RecordingFile } from './recording-file';
+
+const CHECKPOINT_INTERVAL_MS = 2000;
+
+/** One note's recording: its microphone, audio file and row. The caller serializes the methods. */
+export class Recording {
+  readonly noteId: string;
+  readonly levelsDb: number[] = [];
+  private readonly file: RecordingFile;
+  private partStartMs = 0;
+  private partPositionMs = 0;
+  private checkpointMs = 0;
+
+  constructor(
+    private readonly services: Pick<AppServices, 'audioRecorder' | 'fileStore'>,
+    private readonly actions: RecordingActions,
+    note: { noteId: string; audioPath: string },
+  ) {
+    this.noteId = note.noteId;
+    this.file = new RecordingFile(services.fileStore, note.audioPath);
+  }
+
+  get elapsedMs(): number {
+    return this.partStartMs + this.partPositionMs;
+  }
+
+  get isEmpty(): boolean {
+    return this.file.byteCount === 0;
+  }
+
+  /** Resolves to false when the microphone is unavailable, and rejects on a storage error. */
+  async openMicrophone(): Promise<boolean> {
+    const partPath = await this.file.beginPart();
+    return this.services.audioRecorder.start(partPath).then(
+      () => true,
+      () => false,
+    );
+  }
+
+  /** Repeatable: a later call appends what an earlier one could not. */
+  async closeMicrophone(capMs: number): Promise<void> {
+    // A native recorder that failed can reject here; the frames that it wrote are still valid.
+    await this.services.audioRecorder.stop().catch(() => {});
+    await this.saveCheckpoint(capMs);
+    // The frames are the true duration; the native clock runs on while the microphone is lost.
+    this.partStartMs = this.checkpointMs = this.file.durationMs;
+    this.partPositionMs = 0;
+  }
+
+  addProgress(positionMs: number, levelDb: number): { isCheckpointDue: boolean } {
+    this.partPositionMs = positionMs;
+    this.levelsDb.push(levelDb);
+    const isCheckpointDue = this.elapsedMs - this.checkpointMs >= CHECKPOINT_INTERVAL_MS;
+    if (isCheckpointDue) {
+      this.checkpointMs = this.elapsedMs;
+    }
+    return { isCheckpointDue };
+  }
+
+  /** Appends the new frames to the note's audio and releases them for upload. */
+  async saveCheckpoint(capMs: number): Promise<{ hasInvalidHeader: boolean }> {
+    const result = await this.file.appendNewFrames(capMs);
+    const { byteCount, durationSec } = this.file;
+    await this.actions.reportRecordingProgress(this.noteId, { byteCount, durationSec });
+    return result;
+  }
+
+  /** Call after `closeMicrophone` has succeeded. */
+  async finish(): Promise<void> {
+    await this.file.removeParts();
+    await this.actions.finishRecording(this.noteId, {
+      durationSec: this.file.durationSec,
+      peaks: getPeaks(this.levelsDb),
+    });
+  }
+
+  async discard(): Promise<void> {
+    await this.services.audioRecorder.stop().catch(() => {});
+    await this.actions.discardRecording(this.noteId);
+  }
+}
