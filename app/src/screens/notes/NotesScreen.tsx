@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import ImportIcon from 'lucide-react-native/icons/import';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsRecording } from '../../audio/use-recorder';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SearchField } from '../../components/SearchField';
+import { useAnnouncement } from '../../components/use-announcement';
+import { useIsKeyboardVisible } from '../../components/use-keyboard';
+import { useNoteDeletion } from '../../components/use-note-deletion';
+import { MAX_SEARCH_QUERY_LENGTH } from '../../database/search/search-notes';
+import type { LocalNote } from '../../database/types';
+import { useImportAudio } from '../import/hooks/use-import-audio';
+import { EmptyLibrary } from './components/EmptyLibrary';
+import { NoMatches } from './components/NoMatches';
+import { NoteList } from './components/NoteList';
+import { NoteListSkeleton } from './components/NoteListSkeleton';
+import { NoteMenu } from './components/NoteMenu';
+import { RecordButton } from './components/RecordButton';
+import { SyncNotices } from './components/SyncNotices';
+import { TagFilter } from './components/TagFilter';
+import { useNoteFilter } from './hooks/use-note-filter';
+import { useNoteList } from './hooks/use-note-list';
+
+export function NotesScreen(): ReactElement {
+  const { t } = useTranslation(['notes', 'common']);
+  const navigation = useNavigation();
+  const importAudio = useImportAudio();
+  const isRecording = useIsRecording();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const { requestDeletion, deletionDialog } = useNoteDeletion();
+  const [menuNote, setMenuNote] = useState<LocalNote | null>(null);
+  const filter = useNoteFilter();
+  const list = useNoteList(filter);
+
+  const hasNoMatches = filter.isActive && list.items?.length === 0;
+  const isLibraryEmpty = !filter.isActive && list.items?.length === 0;
+  useAnnouncement(hasNoMatches ? t('search.emptyTitle') : null);
+
+  function openRecorder(): void {
+    navigation.navigate('Recorder');
+  }
+
+  function renderPlaceholder(): ReactElement {
+    if (isLibraryEmpty) {
+      return <EmptyLibrary onRecord={openRecorder} onImport={importAudio} />;
+    }
+    return hasNoMatches ? <NoMatches filter={filter} /> : <NoteListSkeleton />;
+  }
+
+  const importButton = (
+    <Button
+      label={t('common:import')}
+      icon={ImportIcon}
+      variant="surface"
+      size="small"
+      isPill
+      onPress={importAudio}
+    />
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('title')} action={!isLibraryEmpty && importButton} />
+      {!isLibraryEmpty && (
+        <View className="gap-1.5">
+          <SearchField
+            label={t('search.label')}
+            value={filter.query}
+            onChangeText={filter.setQuery}
+            maxLength={MAX_SEARCH_QUERY_LENGTH}
+            className="mx-4"
+          />
+          <TagFilter filter={filter} />
+        </View>
+      )}
+      <NoteList
+        list={list}
+        filter={filter}
+        header={<SyncNotices />}
+        placeholder={renderPlaceholder()}
+        onOpenMenu={setMenuNote}
+        onDelete={requestDeletion}
+      />
+      {!isLibraryEmpty && !isRecording && !isKeyboardVisible && (
+        <RecordButton onPress={openRecorder} />
+      )}
+      <NoteMenu note={menuNote} onClose={() => setMenuNote(null)} onDelete={requestDeletion} />
+      {deletionDialog}
+    </Screen>
+  );
+}

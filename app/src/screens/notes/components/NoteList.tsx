@@ -1,0 +1,117 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { SectionHeader } from '../../../components/SectionHeader';
+import type { LocalNote } from '../../../database/types';
+import { useFormatters } from '../../../i18n/use-formatters';
+import { useRefresh } from '../../../session/use-session';
+import { useTheme } from '../../../theme/ThemeProvider';
+import type { NoteFilter } from '../hooks/use-note-filter';
+import type { NoteListItem, NoteListState } from '../hooks/use-note-list';
+import { useToday } from '../hooks/use-today';
+import { NoteRow } from './NoteRow';
+import { SearchResultCard } from './SearchResultCard';
+
+/** New notes arrive at the top, where they must come into view instead of above it. */
+const CONTENT_POSITION = { disabled: true };
+
+interface NoteListProps {
+  list: NoteListState;
+  filter: NoteFilter;
+  header: ReactElement;
+  /** Shown while there are no items. */
+  placeholder: ReactElement;
+  onOpenMenu(note: LocalNote): void;
+  onDelete(note: LocalNote): void;
+}
+
+export function NoteList({
+  list: { items, loadMore },
+  filter,
+  header,
+  placeholder,
+  onOpenMenu,
+  onDelete,
+}: NoteListProps): ReactElement {
+  const { t } = useTranslation('notes');
+  const { formatDay } = useFormatters();
+  const { colors } = useTheme();
+  const today = useToday();
+  const refresh = useRefresh();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const listRef = useRef<FlashListRef<NoteListItem>>(null);
+  const filterKey = [filter.query, ...filter.selectedTagIds].join('\n');
+
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filterKey]);
+
+  async function refreshNotes(): Promise<void> {
+    setIsRefreshing(true);
+    await refresh();
+    setIsRefreshing(false);
+  }
+
+  function renderItem({ item }: { item: NoteListItem }): ReactElement {
+    switch (item.type) {
+      case 'day':
+        return <SectionHeader title={formatDay(item.date)} />;
+      case 'note':
+        return <NoteRow note={item.note} onOpenMenu={onOpenMenu} onDelete={onDelete} />;
+      case 'resultCount': {
+        const key = item.hasMore ? 'search.partialNoteCount' : 'search.noteCount';
+        return <SectionHeader title={t(key, { count: item.count })} />;
+      }
+      case 'result':
+        return <SearchResultCard result={item.result} query={filter.query} />;
+    }
+  }
+
+  const scrollProps = {
+    keyboardDismissMode: 'on-drag',
+    keyboardShouldPersistTaps: 'handled',
+    refreshControl: (
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={refreshNotes}
+        tintColor={colors['muted-foreground']}
+        colors={[colors.link]}
+        progressBackgroundColor={colors.card}
+      />
+    ),
+  } as const;
+
+  if (!items?.length) {
+    return (
+      <ScrollView {...scrollProps} contentContainerStyle={styles.placeholderContent}>
+        {header}
+        {placeholder}
+      </ScrollView>
+    );
+  }
+  return (
+    <FlashList
+      {...scrollProps}
+      ref={listRef}
+      data={items}
+      extraData={today}
+      renderItem={renderItem}
+      keyExtractor={item => item.key}
+      getItemType={item => item.type}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={CONTENT_POSITION}
+      ListHeaderComponent={header}
+      contentContainerStyle={styles.listContent}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholderContent: { flexGrow: 1, paddingHorizontal: 16 },
+  // The bottom padding lets the last row scroll clear of the Record button.
+  listContent: { paddingHorizontal: 16, paddingBottom: 88 },
+});

@@ -1,0 +1,67 @@
+@import './fonts.css';
+
+/* A phone with a home button. */
+:root {
+  --top-inset: 20px;
+  --bottom-inset: 0px;
+}
+
+/* A phone with a notch and a home indicator. */
+@media (min-height: 800px) {
+  :root {
+    --top-inset: 50px;
+    --bottom-inset: 30px;
+  }
+}
+
+html,
+body,
+#root {
+  display: flex;
+  flex: 1;
+  height: 100%;
+  min-width: 0;
+  overflow: hidden;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+/* A page cannot set env(safe-area-inset-*), so this overrides the element that measures it. */
+[style*='safe-area-inset-top'] {
+  padding-top: var(--top-inset) !important;
+  padding-bottom: var(--bottom-inset) !important;
+}
+
+/* The status bar's clock and the home indicator. */
+body::before,
+body::after {
+  position: fixed;
+  z-index: 1;
+  mix-blend-mode: difference;
+  pointer-events: none;
+}
+
+body::before {
+  content: '9:41';
+  top: 0;
+  left: calc(var(--top-inset) * 0.7);
+  color: white;
+  font: 600 calc(10px + var(--top-inset) / 10) / var(--top-inset) Inter;
+}
+
+body::after {
+  content: '';
+  bottom: 8px;
+  left: calc(50% - 67px);
+  width: 134px;
+  height: min(5px, var(--bottom-inset));
+  border-radius: 3px;
+  background: white;
+}

@@ -1,0 +1,32 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { build, preview } from 'vite';
+import { writeMicrophoneAudio } from './microphone-audio';
+
+const VITE_CONFIG_PATH = fileURLToPath(
+  new URL('../../dev/preview/vite.config.ts', import.meta.url),
+);
+
+/**
+ * Builds the preview and serves it on a free port, unless PREVIEW_URL names a running one.
+ * Resolves to the teardown function.
+ */
+export default async function setUpPreview(): Promise<(() => Promise<void>) | undefined> {
+  await writeMicrophoneAudio();
+  if (process.env.PREVIEW_URL) {
+    return undefined;
+  }
+
+  const outDir = await mkdtemp(path.join(tmpdir(), 'sayline-preview-'));
+  const config = { configFile: VITE_CONFIG_PATH, logLevel: 'error', build: { outDir } } as const;
+  await build(config);
+  const server = await preview({ ...config, preview: { port: 0 } });
+  process.env.PREVIEW_URL = server.resolvedUrls?.local[0];
+
+  return async () => {
+    await server.close();
+    await rm(outDir, { recursive: true });
+  };
+}
