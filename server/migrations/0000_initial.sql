@@ -30,12 +30,15 @@ CREATE TABLE "answers" (
 );
 --> statement-breakpoint
 CREATE TABLE "purchases" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"platform" text NOT NULL,
-	"transaction_id" text NOT NULL,
+	"subscription_id" text NOT NULL,
+	"replaced_subscription_id" text,
 	"user_id" uuid NOT NULL,
 	"product_id" text NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL,
-	CONSTRAINT "purchases_platform_transaction_id_pk" PRIMARY KEY("platform","transaction_id")
+	"checked_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "purchases_platform_subscription_id_unique" UNIQUE("platform","subscription_id")
 );
 --> statement-breakpoint
 CREATE TABLE "job_heartbeats" (
@@ -178,6 +181,46 @@ CREATE TABLE "teams" (
 	CONSTRAINT "teams_owner_id_unique" UNIQUE("owner_id")
 );
 --> statement-breakpoint
+CREATE TABLE "audio_parts" (
+	"note_id" uuid NOT NULL,
+	"byte_offset" integer NOT NULL,
+	"byte_count" integer NOT NULL,
+	"object_key" text NOT NULL,
+	"adts_byte_count" integer,
+	"adts_duration_ms" double precision,
+	CONSTRAINT "audio_parts_note_id_byte_offset_pk" PRIMARY KEY("note_id","byte_offset")
+);
+--> statement-breakpoint
+CREATE TABLE "transcription_chunks" (
+	"run_id" uuid NOT NULL,
+	"index" integer NOT NULL,
+	"samples_key" text,
+	"words" jsonb,
+	"language" text,
+	"is_defective" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "transcription_chunks_run_id_index_pk" PRIMARY KEY("run_id","index")
+);
+--> statement-breakpoint
+CREATE TABLE "transcription_runs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"note_id" uuid NOT NULL,
+	"is_retranscription" boolean DEFAULT false NOT NULL,
+	"charge_id" uuid,
+	"has_free_language_change" boolean DEFAULT true NOT NULL,
+	"language_requested" text NOT NULL,
+	"language_decided" text,
+	"error_code" text,
+	"scheduled_chunk_count" integer DEFAULT 0 NOT NULL,
+	"is_fully_scheduled" boolean DEFAULT false NOT NULL,
+	"merged_chunk_count" integer DEFAULT 0 NOT NULL,
+	"assembly" jsonb NOT NULL,
+	"watched_until" timestamp with time zone,
+	"has_provisional_job" boolean DEFAULT false NOT NULL,
+	"provisional_end_ms" integer DEFAULT 0 NOT NULL,
+	"provisional_chunk" jsonb,
+	CONSTRAINT "transcription_runs_note_id_unique" UNIQUE("note_id")
+);
+--> statement-breakpoint
 CREATE TABLE "translated_segments" (
 	"translation_id" uuid NOT NULL,
 	"index" integer NOT NULL,
@@ -200,10 +243,18 @@ CREATE TABLE "translations" (
 	CONSTRAINT "translations_note_language_unique" UNIQUE("note_id","target_language")
 );
 --> statement-breakpoint
+CREATE TABLE "deleted_member_usage" (
+	"seat_id" uuid NOT NULL,
+	"month" date NOT NULL,
+	"seconds" integer NOT NULL,
+	CONSTRAINT "deleted_member_usage_seat_id_month_pk" PRIMARY KEY("seat_id","month")
+);
+--> statement-breakpoint
 CREATE TABLE "usage_entries" (
 	"note_id" uuid NOT NULL,
 	"charge_key" text NOT NULL,
 	"user_id" uuid NOT NULL,
+	"seat_id" uuid,
 	"month" date NOT NULL,
 	"seconds" integer NOT NULL,
 	CONSTRAINT "usage_entries_note_id_charge_key_pk" PRIMARY KEY("note_id","charge_key")
@@ -233,13 +284,18 @@ ALTER TABLE "invitations" ADD CONSTRAINT "invitations_team_id_teams_id_fk" FOREI
 ALTER TABLE "team_seats" ADD CONSTRAINT "team_seats_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_seats" ADD CONSTRAINT "team_seats_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audio_parts" ADD CONSTRAINT "audio_parts_note_id_notes_id_fk" FOREIGN KEY ("note_id") REFERENCES "public"."notes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transcription_chunks" ADD CONSTRAINT "transcription_chunks_run_id_transcription_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."transcription_runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transcription_runs" ADD CONSTRAINT "transcription_runs_note_id_notes_id_fk" FOREIGN KEY ("note_id") REFERENCES "public"."notes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "translated_segments" ADD CONSTRAINT "translated_segments_translation_id_translations_id_fk" FOREIGN KEY ("translation_id") REFERENCES "public"."translations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "translations" ADD CONSTRAINT "translations_note_id_notes_id_fk" FOREIGN KEY ("note_id") REFERENCES "public"."notes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deleted_member_usage" ADD CONSTRAINT "deleted_member_usage_seat_id_team_seats_id_fk" FOREIGN KEY ("seat_id") REFERENCES "public"."team_seats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "usage_entries" ADD CONSTRAINT "usage_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_email_index" ON "users" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "answers_note_id_index" ON "answers" USING btree ("note_id");--> statement-breakpoint
 CREATE INDEX "answers_pending_index" ON "answers" USING btree ("note_id") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "purchases_replaced_subscription_id_index" ON "purchases" USING btree ("replaced_subscription_id");--> statement-breakpoint
 CREATE INDEX "purchases_user_id_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "deleted_notes_owner_id_index" ON "deleted_notes" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "notes_owner_id_index" ON "notes" USING btree ("owner_id");--> statement-breakpoint
@@ -251,5 +307,7 @@ CREATE INDEX "note_tags_tag_id_index" ON "note_tags" USING btree ("tag_id");--> 
 CREATE INDEX "removed_tags_owner_id_index" ON "removed_tags" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "removed_tags_merged_into_id_index" ON "removed_tags" USING btree ("merged_into_id");--> statement-breakpoint
 CREATE INDEX "team_seats_team_id_index" ON "team_seats" USING btree ("team_id");--> statement-breakpoint
+CREATE INDEX "audio_parts_note_id_adts_duration_ms_index" ON "audio_parts" USING btree ("note_id","adts_duration_ms");--> statement-breakpoint
 CREATE INDEX "translations_pending_index" ON "translations" USING btree ("note_id") WHERE status = 'pending';--> statement-breakpoint
-CREATE INDEX "usage_entries_user_id_month_index" ON "usage_entries" USING btree ("user_id","month");
+CREATE INDEX "usage_entries_user_id_month_index" ON "usage_entries" USING btree ("user_id","month");--> statement-breakpoint
+CREATE INDEX "usage_entries_seat_id_month_index" ON "usage_entries" USING btree ("seat_id","month");

@@ -1,5 +1,6 @@
 import { date, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from './accounts';
+import { teamSeats } from './teams';
 
 /** The usage ledger. `noteId` has no foreign key, because deleting a note refunds nothing. */
 export const usageEntries = pgTable(
@@ -11,6 +12,8 @@ export const usageEntries = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
+    /** The team seat that paid. No foreign key: the charge stays the seat's after its team is gone. */
+    seatId: uuid(),
     /** The first day of the UTC month. */
     month: date().notNull(),
     seconds: integer().notNull(),
@@ -18,5 +21,19 @@ export const usageEntries = pgTable(
   table => [
     primaryKey({ columns: [table.noteId, table.chargeKey] }),
     index().on(table.userId, table.month),
+    index().on(table.seatId, table.month),
   ],
+);
+
+/** The seconds that accounts had used of a seat when they were deleted, without naming them. */
+export const deletedMemberUsage = pgTable(
+  'deleted_member_usage',
+  {
+    seatId: uuid()
+      .notNull()
+      .references(() => teamSeats.id, { onDelete: 'cascade' }),
+    month: date().notNull(),
+    seconds: integer().notNull(),
+  },
+  table => [primaryKey({ columns: [table.seatId, table.month] })],
 );
