@@ -22,7 +22,7 @@ export const userSchema = z.object({
   /** The plan in force now: `free` after expiry, `teams` for a member of a team that is paid for. */
   plan: planSchema,
   planExpiresAt: timestampSchema.nullable(),
-  /** The subscription that this user pays for; null on the free plan and on a teammate's seat. */
+  /** The subscription that this user pays for. A member's seat in a team is not one. */
   productId: productIdSchema.nullable(),
   teamId: idSchema.nullable(),
   defaultLanguage: z.string(),

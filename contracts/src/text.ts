@@ -29,6 +29,12 @@ export function getCaseInsensitiveKey(name: string): string {
   return normalizeText(name).toUpperCase().toLowerCase();
 }
 
+/** Keeps the first of the names that have equal keys. */
+export function removeDuplicateNames(names: string[]): string[] {
+  const keys = names.map(getCaseInsensitiveKey);
+  return names.filter((name, index) => keys.indexOf(getCaseInsensitiveKey(name)) === index);
+}
+
 /** A schema for typed text: normalized, then 1 to `maxLength` code points. */
 export function createTextSchema(maxLength: number): z.ZodString {
   return z

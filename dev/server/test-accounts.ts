@@ -23,7 +23,8 @@ async function grantPlan(context: ServerContext, userId: string, plan: PaidPlan)
   }
   await context.database.insert(purchases).values({
     platform: 'ios',
-    transactionId: randomUUID(),
+    subscriptionId: randomUUID(),
+    checkedAt: new Date(),
     userId,
     productId: `sayline.${plan}.yearly`,
     expiresAt: new Date(Date.now() + 365 * 24 * 3600 * 1000),

@@ -1,4 +1,4 @@
-import { getCaseInsensitiveKey } from '@sayline/contracts';
+import { removeDuplicateNames } from '@sayline/contracts';
 import { eq } from 'drizzle-orm';
 import { runTransaction } from '../database/database';
 import { users } from '../database/schema/accounts';
@@ -8,11 +8,6 @@ import { selectWinningEdits } from '../sync/field-edits';
 import { getAccount } from './get-account';
 import { createSession, deleteSession } from './sessions';
 import { lockUser, upsertUser } from './users';
-
-function removeDuplicateTerms(terms: string[]): string[] {
-  const keys = terms.map(getCaseInsensitiveKey);
-  return terms.filter((term, index) => keys.indexOf(getCaseInsensitiveKey(term)) === index);
-}
 
 export const accountHandlers: RouteHandlers<
   'signIn' | 'signOut' | 'getAccount' | 'updateSettings'
@@ -35,7 +30,7 @@ export const accountHandlers: RouteHandlers<
       defaultLanguage:
         body.defaultLanguage && resolveTranscriptionLanguage(config, body.defaultLanguage),
       defaultMode: body.defaultMode,
-      vocabulary: body.vocabulary && removeDuplicateTerms(body.vocabulary),
+      vocabulary: body.vocabulary && removeDuplicateNames(body.vocabulary),
     };
     await runTransaction(database, async transaction => {
       await lockUser(transaction, user.id);

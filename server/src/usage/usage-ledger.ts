@@ -1,11 +1,10 @@
 import { MONTHLY_LIMIT_MINUTES } from '@sayline/contracts';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { lockUser } from '../accounts/users';
-import { getEntitlement } from '../billing/entitlement';
-import { getFirstRow, type Queryable, type Transaction } from '../database/database';
+import { getEntitlement, type Entitlement } from '../billing/entitlement';
+import type { Queryable, Transaction } from '../database/database';
 import { usageEntries } from '../database/schema/usage';
-
-const CURRENT_MONTH = sql`date_trunc('month', now() at time zone 'UTC')::date`;
+import { CURRENT_MONTH, getPayingSeatId, getUsedSeconds, sumEntrySeconds } from './monthly-usage';
 
 export interface UsageCharge {
   userId: string;
@@ -19,34 +18,46 @@ function matchCharge(noteId: string, chargeKey: string): SQL | undefined {
   return and(eq(usageEntries.noteId, noteId), eq(usageEntries.chargeKey, chargeKey));
 }
 
-export function getNextMonthStart(): Date {
-  const now = new Date();
-  return new Date(Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + 1));
+function matchChargePrefix(noteId: string, chargeKeyPrefix: string): SQL | undefined {
+  return and(
+    eq(usageEntries.noteId, noteId),
+    sql`starts_with(${usageEntries.chargeKey}, ${chargeKeyPrefix})`,
+  );
 }
 
-export async function getUsedSeconds(database: Queryable, userId: string): Promise<number> {
-  const rows = await database
-    .select({ seconds: sql<number>`coalesce(sum(${usageEntries.seconds}), 0)::int` })
-    .from(usageEntries)
-    .where(and(eq(usageEntries.userId, userId), eq(usageEntries.month, CURRENT_MONTH)));
-  return getFirstRow(rows).seconds;
+async function getRemainingPlanSeconds(
+  database: Queryable,
+  userId: string,
+  entitlement: Entitlement,
+): Promise<number> {
+  const usedSeconds = await getUsedSeconds(database, userId, entitlement);
+  return Math.max(0, MONTHLY_LIMIT_MINUTES[entitlement.plan] * 60 - usedSeconds);
 }
 
 export async function getRemainingSeconds(database: Queryable, userId: string): Promise<number> {
-  const { plan } = await getEntitlement(database, userId);
-  return Math.max(0, MONTHLY_LIMIT_MINUTES[plan] * 60 - (await getUsedSeconds(database, userId)));
+  return getRemainingPlanSeconds(database, userId, await getEntitlement(database, userId));
 }
 
-/** Returns false, and charges nothing, when the charge is new and exceeds the remaining time. */
+/**
+ * Sets the seconds of the charge, which keeps the month and seat that it was first made in.
+ * Returns false, and writes nothing, when the increase exceeds the remaining time.
+ */
 export async function chargeUsage(transaction: Transaction, charge: UsageCharge): Promise<boolean> {
-  await lockUser(transaction, charge.userId);
-  if (await transaction.$count(usageEntries, matchCharge(charge.noteId, charge.chargeKey))) {
-    return true;
-  }
-  if (charge.seconds > (await getRemainingSeconds(transaction, charge.userId))) {
+  const { userId, noteId, chargeKey, seconds } = charge;
+  await lockUser(transaction, userId);
+  const entitlement = await getEntitlement(transaction, userId);
+  const addedSeconds =
+    seconds - (await sumEntrySeconds(transaction, matchCharge(noteId, chargeKey)));
+  if (addedSeconds > (await getRemainingPlanSeconds(transaction, userId, entitlement))) {
     return false;
   }
-  await transaction.insert(usageEntries).values({ ...charge, month: CURRENT_MONTH });
+  await transaction
+    .insert(usageEntries)
+    .values({ ...charge, seatId: getPayingSeatId(entitlement), month: CURRENT_MONTH })
+    .onConflictDoUpdate({
+      target: [usageEntries.noteId, usageEntries.chargeKey],
+      set: { seconds },
+    });
   return true;
 }
 
@@ -64,30 +75,14 @@ export async function refundUsage(
   noteId: string,
   chargeKeyPrefix: string,
 ): Promise<void> {
-  await transaction
-    .delete(usageEntries)
-    .where(
-      and(
-        eq(usageEntries.noteId, noteId),
-        sql`starts_with(${usageEntries.chargeKey}, ${chargeKeyPrefix})`,
-      ),
-    );
+  await transaction.delete(usageEntries).where(matchChargePrefix(noteId, chargeKeyPrefix));
 }
 
 /** The seconds already charged for the note under keys that start with `chargeKeyPrefix`. */
-export async function getChargedSeconds(
+export function getChargedSeconds(
   database: Queryable,
   noteId: string,
   chargeKeyPrefix: string,
 ): Promise<number> {
-  const rows = await database
-    .select({ seconds: sql<number>`coalesce(sum(${usageEntries.seconds}), 0)::int` })
-    .from(usageEntries)
-    .where(
-      and(
-        eq(usageEntries.noteId, noteId),
-        sql`starts_with(${usageEntries.chargeKey}, ${chargeKeyPrefix})`,
-      ),
-    );
-  return getFirstRow(rows).seconds;
+  return sumEntrySeconds(database, matchChargePrefix(noteId, chargeKeyPrefix));
 }

@@ -1,0 +1,41 @@
+import { and, eq, isNotNull } from 'drizzle-orm';
+import type { Queryable, Transaction } from '../database/database';
+import { teams, teamSeats, type TeamRow } from '../database/schema/teams';
+
+export interface Membership {
+  team: TeamRow;
+  seatId: string;
+}
+
+export async function findMembership(
+  database: Queryable,
+  userId: string,
+): Promise<Membership | undefined> {
+  const [membership] = await database
+    .select({ team: teams, seatId: teamSeats.id })
+    .from(teamSeats)
+    .innerJoin(teams, eq(teams.id, teamSeats.teamId))
+    .where(eq(teamSeats.userId, userId));
+  return membership;
+}
+
+export async function listMemberIds(database: Queryable, teamId: string): Promise<string[]> {
+  const seats = await database
+    .select({ userId: teamSeats.userId })
+    .from(teamSeats)
+    .where(and(eq(teamSeats.teamId, teamId), isNotNull(teamSeats.userId)));
+  return seats.flatMap(seat => seat.userId ?? []);
+}
+
+/**
+ * `update` precedes every change of seats or invitations. `share` keeps the members as they are
+ * until the commit.
+ */
+export async function lockTeam(
+  transaction: Transaction,
+  teamId: string,
+  strength: 'update' | 'share',
+): Promise<TeamRow | undefined> {
+  const [team] = await transaction.select().from(teams).where(eq(teams.id, teamId)).for(strength);
+  return team;
+}
