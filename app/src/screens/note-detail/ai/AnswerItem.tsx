@@ -1,0 +1,67 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { AnswerBody, type AnswerBodyProps } from './AnswerBody';
+import { AnswerButtons } from './AnswerButtons';
+import { AnswerText } from './AnswerText';
+import { useCompletionAnnouncement } from './use-completion-announcement';
+
+interface AnswerItemProps extends AnswerBodyProps {
+  /** That of the note's current transcript. */
+  transcriptRevision: number;
+}
+
+/** A question and its answer as chat bubbles, or a preset's answer as a card. */
+export function AnswerItem({ transcriptRevision, ...bodyProps }: AnswerItemProps): ReactElement {
+  const { answer, isOwner } = bodyProps;
+  const { t } = useTranslation('ai');
+  useCompletionAnnouncement(answer, t('ready'));
+
+  const heading = answer.kind === 'question' ? answer.prompt : t(`kinds.${answer.kind}`);
+  const buttons = <AnswerButtons answer={answer} heading={heading} isOwner={isOwner} />;
+  const body = (
+    <>
+      <AnswerBody {...bodyProps} />
+      {answer.status === 'done' && answer.transcriptRevision < transcriptRevision && (
+        <Text variant="caption" color="muted-foreground" className="pb-2">
+          {t('earlierTranscript')}
+        </Text>
+      )}
+    </>
+  );
+
+  if (answer.kind === 'question') {
+    return (
+      <View className="px-4 pb-1">
+        <View className="max-w-[85%] self-end rounded-[18px] rounded-br-[4px] bg-primary px-3.5 py-2">
+          <AnswerText text={answer.prompt} color="on-primary" />
+        </View>
+        <View className="mt-2.5 max-w-[90%] self-start rounded-[18px] rounded-bl-[4px] bg-card px-4 py-0.5">
+          {body}
+        </View>
+        {buttons}
+      </View>
+    );
+  }
+  return (
+    <View className="mx-4 mb-3 rounded-card bg-card px-4 pb-1.5">
+      <View className="-mb-1.5 -mr-3 min-h-11 flex-row items-center gap-2">
+        <Icon icon={Sparkles} color="ai-accent" size={18} />
+        <Text
+          role="heading"
+          variant="caption"
+          weight="semibold"
+          color="ai-accent"
+          className="flex-1"
+        >
+          {heading}
+        </Text>
+        {buttons}
+      </View>
+      {body}
+    </View>
+  );
+}

@@ -1,0 +1,88 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { RowGroup } from '../../../components/RowGroup';
+import { SwitchRow } from '../../../components/SwitchRow';
+import type { TranslationSummary } from '../../../database/types';
+import { useErrorMessage } from '../../../i18n/use-error-message';
+import { useFormatters } from '../../../i18n/use-formatters';
+import { useCompletionAnnouncement } from '../ai/use-completion-announcement';
+import { TranslatedRows } from './TranslatedRows';
+import { TranslationProgress } from './TranslationProgress';
+
+interface TranslationViewProps {
+  translation: TranslationSummary;
+  sourceLanguage: string | null;
+  /** Absent while the user cannot request a translation. */
+  onRetry?(): void;
+}
+
+/** The rows of a translation, or its progress or failure while it has none. */
+export function TranslationView({
+  translation,
+  sourceLanguage,
+  onRetry,
+}: TranslationViewProps): ReactElement {
+  const { t } = useTranslation(['translations', 'common']);
+  const getErrorMessage = useErrorMessage();
+  const language = useFormatters().formatLanguageName(translation.targetLanguage);
+  const [isOriginalShown, setIsOriginalShown] = useState(false);
+  useCompletionAnnouncement(translation, t('ready', { language }));
+
+  const retryLabel = t('retry', { ns: 'common' });
+
+  if (translation.segmentCount > 0) {
+    const header = (
+      <View className="gap-2 px-4 pb-1">
+        {translation.status === 'pending' && <Banner tone="info" message={t('updating')} />}
+        {translation.status === 'failed' && (
+          <Banner
+            tone="warning"
+            message={t('updateFailed')}
+            action={onRetry && { label: retryLabel, onPress: onRetry }}
+          />
+        )}
+        <RowGroup>
+          <SwitchRow
+            label={t('showOriginal')}
+            value={isOriginalShown}
+            onChange={setIsOriginalShown}
+          />
+        </RowGroup>
+      </View>
+    );
+    return (
+      <TranslatedRows
+        key={translation.id}
+        translation={translation}
+        sourceLanguage={sourceLanguage}
+        isOriginalShown={isOriginalShown}
+        header={header}
+      />
+    );
+  }
+  return (
+    <ScrollView contentContainerClassName="grow">
+      {translation.status === 'failed' ? (
+        <EmptyState
+          icon={CircleAlert}
+          title={t('failed.title')}
+          message={`${getErrorMessage(translation.errorCode)} ${t('failed.message')}`}
+        >
+          {onRetry && <Button label={retryLabel} icon={RotateCw} onPress={onRetry} />}
+        </EmptyState>
+      ) : (
+        <TranslationProgress
+          label={t('pending', { language })}
+          fraction={translation.progress}
+          hint={t('pendingHint')}
+        />
+      )}
+    </ScrollView>
+  );
+}
