@@ -1,0 +1,86 @@
+export const teamMessages = {
+  title: 'Team',
+  offline: 'Team notes stay readable. Changes to the team need a connection.',
+  offlineWithoutTeam: 'Joining or starting a team needs a connection.',
+  prompt: {
+    title: 'Share notes with your team',
+    message:
+      'Teams gives {{seats, number}} people a shared space for their notes, and {{minutes, number}} minutes a month each.',
+    invitationHint: 'Joining a team? Ask its owner to invite {{email}}.',
+  },
+  received: {
+    title: '{{name}} invited you to their team',
+    message: 'Read the notes that the team shares. Your own stay private until you move them.',
+    leaveFirst: 'You can be in one team at a time. Leave yours to accept.',
+    ownerOfActiveTeam: 'You can be in one team at a time, and you own one that is paid for.',
+    accept: 'Accept',
+    decline: 'Decline',
+    joined: 'You joined the team',
+    declined: 'Invitation declined',
+  },
+  expired: {
+    title: 'The Teams plan has ended.',
+    owner: 'Team notes stay readable. Renew to invite people and move notes here.',
+    member: 'Team notes stay readable. You can move notes here again once {{name}} renews.',
+    renew: 'Renew',
+  },
+  members: {
+    title: 'Members · {{used, number}} of {{limit, number}} seats',
+    you: 'You',
+    owner: 'Owner',
+    invited: 'Invited',
+    pending: 'Pending',
+    options: 'Options for {{name}}',
+  },
+  invite: {
+    action: 'Invite',
+    title: 'Invite a member',
+    description: 'They see the invitation in Sayline when they sign in with this Google address.',
+    label: 'Email address',
+    submit: 'Send invitation',
+    invalidEmail: 'Enter an email address, like name@example.com.',
+    alreadyMember: 'This person is already in your team.',
+    alreadyInvited: 'You’ve already invited this address.',
+    seatsFull: 'All seats are taken. Remove a member or cancel an invitation first.',
+  },
+  invitation: {
+    title: 'Invitation waiting',
+    description: 'Sayline sends no email, so let {{email}} know that it’s in the app.',
+    share: 'Send a message',
+    shareText:
+      'I’ve invited you to my team in Sayline. Sign in to the app with {{email}} and open the Team tab to accept.',
+    shareFailed: 'The share sheet didn’t open. Try again.',
+    cancel: 'Cancel invitation',
+    cancelled: 'Invitation cancelled',
+  },
+  remove: {
+    action: 'Remove from team',
+    title: 'Remove {{name}}?',
+    message:
+      'They lose access to the team’s notes at once. Their own notes stay theirs and leave the team space.',
+    confirm: 'Remove',
+    done: 'Member removed',
+  },
+  leave: {
+    action: 'Leave team',
+    title: 'Leave this team?',
+    message:
+      'You lose the team’s notes and your seat’s minutes. Your own notes stay yours and leave the team space.',
+    confirm: 'Leave',
+    done: 'You left the team',
+  },
+  close: {
+    action: 'Close team',
+    title: 'Close this team?',
+    message: 'The team space goes away for all members. Everyone keeps their own notes.',
+    confirm: 'Close team',
+    done: 'Team closed',
+  },
+  notes: {
+    title: 'Team notes',
+    emptyTitle: 'No team notes yet',
+    emptyMessage: 'Open one of your notes and choose “Move to team” from its menu.',
+    expiredEmptyMessage: 'Notes can be moved here again once the plan is renewed.',
+    openNotes: 'Go to my notes',
+  },
+};

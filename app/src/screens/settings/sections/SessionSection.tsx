@@ -1,0 +1,53 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RowGroup } from '../../../components/RowGroup';
+import { useUnsyncedWork } from '../../../database/hooks/use-library';
+import { useAccount, useSessionActions } from '../../../session/use-session';
+import { ConfirmedActionRow } from '../components/ConfirmedActionRow';
+
+export function SessionSection(): ReactElement {
+  const { t } = useTranslation('settings');
+  const { user, team } = useAccount();
+  const { signOut, deleteAccount } = useSessionActions();
+  const { recordingCount = 0, changeCount = 0 } = useUnsyncedWork() ?? {};
+
+  function getSignOutMessage(): string {
+    const { email } = user;
+    if (recordingCount > 0) {
+      return t('signOut.unsentRecordings', { count: recordingCount, email });
+    }
+    return changeCount > 0 ? t('signOut.unsentChanges', { email }) : t('signOut.message');
+  }
+
+  const deletionParagraphs = [
+    t('deleteAccount.message'),
+    ...(team?.ownerId === user.id ? [t('deleteAccount.team')] : []),
+    t('deleteAccount.subscription'),
+  ];
+
+  return (
+    <View className="pt-5">
+      <RowGroup>
+        <ConfirmedActionRow
+          label={t('signOut.label')}
+          icon={LogOut}
+          title={t('signOut.title')}
+          message={getSignOutMessage()}
+          isDestructive={false}
+          onConfirm={signOut}
+        />
+        <ConfirmedActionRow
+          label={t('deleteAccount.label')}
+          icon={Trash2}
+          title={t('deleteAccount.title')}
+          message={deletionParagraphs.join('\n\n')}
+          isDestructive
+          onConfirm={deleteAccount}
+        />
+      </RowGroup>
+    </View>
+  );
+}
