@@ -1,0 +1,38 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '../../services/ServicesProvider';
+import { useActions } from '../../session/use-session';
+import { Player } from './player';
+import type { PlayerState } from './player-state';
+
+const PlayerContext = createContext<Player | null>(null);
+
+export function PlayerProvider({ children }: { children: ReactNode }): ReactElement {
+  const { audioPlayer } = useServices();
+  const actions = useActions();
+  const player = useMemo(() => new Player(audioPlayer, actions), [audioPlayer, actions]);
+
+  useEffect(() => player.connect(), [player]);
+
+  return <PlayerContext.Provider value={player}>{children}</PlayerContext.Provider>;
+}
+
+export function usePlayer(): Player {
+  const player = useContext(PlayerContext);
+  if (!player) {
+    throw new Error('usePlayer was called outside PlayerProvider');
+  }
+  return player;
+}
+
+/** Re-renders only when the selected value changes. */
+export function usePlayerState<Value>(selectValue: (state: PlayerState) => Value): Value {
+  return useStore(usePlayer().store, selectValue);
+}

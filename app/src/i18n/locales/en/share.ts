@@ -1,0 +1,15 @@
+export const shareMessages = {
+  title: 'Share link',
+  description: 'Anyone with the link can read this transcript. No account needed.',
+  publicLink: 'Public link',
+  includeAudio: 'Include audio',
+  copyLink: 'Copy link',
+  send: 'Send link',
+  revoke: 'Revoke link',
+  revokeTitle: 'Revoke this link?',
+  revokeMessage: 'It stops working for everyone who has it. Sharing again creates a new link.',
+  revoked: 'Link revoked',
+  offline: 'Go online to create a link.',
+  offlineWithLink: 'The link still works. Go online to change or revoke it.',
+  needsUpload: 'You can create a link once this note is uploaded.',
+};

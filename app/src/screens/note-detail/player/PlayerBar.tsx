@@ -1,0 +1,70 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../components/IconButton';
+import { useBottomInset } from '../../../components/use-keyboard';
+import type { LocalNote } from '../../../database/types';
+import { useIsShortScreen } from '../hooks/use-is-short-screen';
+import { PlaybackNotice } from './PlaybackNotice';
+import { BookmarkButton, PlayButton, SkipButton, SpeedButton } from './PlayerButtons';
+import { Scrubber } from './Scrubber';
+
+const MIN_BOTTOM_PADDING = 10;
+
+interface PlayerBarProps {
+  note: LocalNote;
+  /** Forces the one-line player. A short screen starts with it too, but can expand it. */
+  isCompact: boolean;
+}
+
+export function PlayerBar({ note, isCompact }: PlayerBarProps): ReactElement {
+  const { t } = useTranslation('note');
+  const isShortScreen = useIsShortScreen();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const paddingBottom = Math.max(useBottomInset(), MIN_BOTTOM_PADDING);
+
+  const sizeButton = isShortScreen && !isCompact && (
+    <IconButton
+      icon={isExpanded ? ChevronDown : ChevronUp}
+      label={t(isExpanded ? 'player.collapse' : 'player.expand')}
+      color="muted-foreground"
+      onPress={() => setIsExpanded(!isExpanded)}
+    />
+  );
+
+  return (
+    <View
+      role="group"
+      aria-label={t('player.label')}
+      className="rounded-t-sheet bg-card px-4 pt-2.5"
+      style={[styles.shadow, { paddingBottom }]}
+    >
+      <PlaybackNotice noteId={note.id} />
+      {isCompact || (isShortScreen && !isExpanded) ? (
+        <View className="flex-row items-center gap-3">
+          <PlayButton noteId={note.id} size="medium" />
+          <Scrubber note={note} isCompact />
+          {sizeButton && <View className="-mx-2.5">{sizeButton}</View>}
+        </View>
+      ) : (
+        <>
+          <Scrubber note={note} isCompact={false} />
+          <View className="flex-row items-center justify-between">
+            <SpeedButton />
+            <SkipButton note={note} direction="back" />
+            <PlayButton noteId={note.id} size="large" />
+            <SkipButton note={note} direction="forward" />
+            <View className="min-w-[52px] items-end">
+              {note.isOwn && <BookmarkButton note={note} />}
+            </View>
+            {sizeButton && <View className="-mx-2.5">{sizeButton}</View>}
+          </View>
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ shadow: { boxShadow: '0 -2px 16px rgba(0, 0, 0, 0.1)' } });

@@ -1,0 +1,16 @@
+import { usePlayer } from '../../../audio/player/PlayerProvider';
+import type { LocalNote } from '../../../database/types';
+
+export const SKIP_SEC = 10;
+export type SkipDirection = 'back' | 'forward';
+
+/** Returns a function that moves the position by SKIP_SEC, within the audio. */
+export function useSkip(note: LocalNote): (direction: SkipDirection) => void {
+  const player = usePlayer();
+  return direction => {
+    const positionMs = player.store.getState().positionsMs[note.id] ?? 0;
+    const targetMs = positionMs + (direction === 'back' ? -SKIP_SEC : SKIP_SEC) * 1000;
+    const durationMs = note.durationSec > 0 ? note.durationSec * 1000 : Infinity;
+    player.seek(note.id, Math.min(targetMs, durationMs));
+  };
+}
