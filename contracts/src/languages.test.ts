@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import {
   findLanguage,
   getTextDirection,
@@ -10,23 +10,23 @@ import {
 const codes = LANGUAGES.map(language => language.code);
 
 describe('LANGUAGES', () => {
-  test('has 127 distinct translation targets', () => {
+  it('has 127 distinct translation targets', () => {
     expect(codes).toHaveLength(127);
     expect(new Set(codes).size).toBe(127);
   });
 
-  test('uses canonical BCP-47 codes', () => {
+  it('uses canonical BCP-47 codes', () => {
     expect(Intl.getCanonicalLocales(codes)).toEqual(codes);
   });
 
-  test('includes all 100 languages of Whisper', () => {
+  it('includes all 100 languages of Whisper', () => {
     expect(new Set(WHISPER_LANGUAGE_CODES).size).toBe(100);
     expect(codes).toEqual(expect.arrayContaining([...WHISPER_LANGUAGE_CODES]));
   });
 });
 
 describe('findLanguage', () => {
-  test.each([
+  it.each([
     ['FR', 'fr'],
     ['pt-BR', 'pt'],
     ['en_US', 'en'],
@@ -39,22 +39,22 @@ describe('findLanguage', () => {
     expect(findLanguage(tag)?.code).toBe(expectedCode);
   });
 
-  test.each(['auto', 'xx', '', 'constructor'])('finds nothing for "%s"', tag => {
+  it.each(['auto', 'xx', '', 'constructor'])('finds nothing for "%s"', tag => {
     expect(findLanguage(tag)).toBeUndefined();
   });
 });
 
 describe('isSameLanguage', () => {
-  test('equates regional variants', () => {
+  it('equates regional variants', () => {
     expect(isSameLanguage('en-GB', 'EN-us')).toBe(true);
   });
 
-  test('distinguishes two unknown languages', () => {
+  it('distinguishes two unknown languages', () => {
     expect(isSameLanguage('xx', 'yy')).toBe(false);
   });
 });
 
-test.each([
+it.each([
   ['ar-EG', 'rtl'],
   ['he', 'rtl'],
   ['ja', 'ltr'],

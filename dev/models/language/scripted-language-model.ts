@@ -28,14 +28,22 @@ export interface LanguageModelScript {
  */
 export class ScriptedLanguageModel implements LanguageModel {
   readonly answerModelVersion = 'scripted';
-  readonly pointsRequests: PointsRequest[] = [];
-  readonly translationRequests: TranslationRequest[] = [];
-  readonly titleRequests: TitleRequest[] = [];
+  pointsRequests: PointsRequest[] = [];
+  translationRequests: TranslationRequest[] = [];
+  titleRequests: TitleRequest[] = [];
 
   constructor(public script: LanguageModelScript = {}) {}
 
   get contextTokens(): number {
     return this.script.contextTokens ?? 8192;
+  }
+
+  /** Restores the default script and forgets the recorded requests. */
+  reset(): void {
+    this.script = {};
+    this.pointsRequests = [];
+    this.translationRequests = [];
+    this.titleRequests = [];
   }
 
   getTranslationModelVersion(): string {

@@ -4,7 +4,7 @@ import {
   createMeetingTexts,
   createTestSession,
 } from '@sayline/dev/models/language/test-session';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { LanguageModelError } from '../inference/language-model';
 import { generatePoints } from './generate-points';
 
@@ -29,7 +29,7 @@ describe('a fact in the last minute of a 90-minute meeting', () => {
     'Finally, procurement approved forty thousand euros as next quarter’s travel budget.';
   const texts = [...createMeetingTexts(1079), fact];
 
-  test('reaches the summary through several merge rounds', async () => {
+  it('reaches the summary through several merge rounds', async () => {
     const { points, requests } = await generate({}, SUMMARY, texts);
 
     const mergeRoundStarts = requests.filter(
@@ -39,7 +39,7 @@ describe('a fact in the last minute of a 90-minute meeting', () => {
     expect(mergeRoundStarts.length).toBeGreaterThan(1);
   });
 
-  test('reaches the answer to a question', async () => {
+  it('reaches the answer to a question', async () => {
     const task = { kind: 'question', question: 'What is the travel budget?', language: 'en' };
 
     const { points } = await generate({}, task, texts);
@@ -49,13 +49,13 @@ describe('a fact in the last minute of a 90-minute meeting', () => {
 });
 
 describe('merging', () => {
-  test('is skipped for a transcript that fits in one request', async () => {
+  it('is skipped for a transcript that fits in one request', async () => {
     const { requests } = await generate({}, SUMMARY, createMeetingTexts(5));
 
     expect(requests).toHaveLength(1);
   });
 
-  test('gives a merged point the segments of the points that it combines', async () => {
+  it('gives a merged point the segments of the points that it combines', async () => {
     const onPoints = ({ stage, lines }) =>
       stage === 'extract'
         ? citeLines(lines.filter(line => [3, 90].includes(line.index)))
@@ -66,7 +66,7 @@ describe('merging', () => {
     expect(points).toEqual([{ text: 'Both', segmentIndexes: [3, 90] }]);
   });
 
-  test('keeps every action item when they cannot fit in one request', async () => {
+  it('keeps every action item when they cannot fit in one request', async () => {
     const texts = createMeetingTexts(200);
     const task = { ...SUMMARY, kind: 'action_items' };
 
@@ -77,7 +77,7 @@ describe('merging', () => {
 });
 
 describe('citations', () => {
-  test('drops indexes that do not exist', async () => {
+  it('drops indexes that do not exist', async () => {
     const onPoints = () => createReply([{ text: 'Point', indexes: [2, 99, -1, 0.5, 0, 2] }]);
 
     const { points } = await generate({ onPoints }, SUMMARY, createMeetingTexts(3));
@@ -85,7 +85,7 @@ describe('citations', () => {
     expect(points).toEqual([{ text: 'Point', segmentIndexes: [0, 2] }]);
   });
 
-  test('drops a point that no segment supports', async () => {
+  it('drops a point that no segment supports', async () => {
     const onPoints = () =>
       createReply([
         { text: 'Invented', indexes: [99] },
@@ -97,7 +97,7 @@ describe('citations', () => {
     expect(points.map(point => point.text)).toEqual(['Supported']);
   });
 
-  test('fails instead of reporting an empty answer when every index is invented', async () => {
+  it('fails instead of reporting an empty answer when every index is invented', async () => {
     const onPoints = () => createReply([{ text: 'Invented', indexes: [99] }]);
 
     const result = generate({ onPoints }, SUMMARY, createMeetingTexts(3));
@@ -106,7 +106,7 @@ describe('citations', () => {
   });
 });
 
-test('a meeting without tasks has no action items', async () => {
+it('a meeting without tasks has no action items', async () => {
   const { points } = await generate(
     {},
     { ...SUMMARY, kind: 'action_items' },
@@ -116,7 +116,7 @@ test('a meeting without tasks has no action items', async () => {
   expect(points).toEqual([]);
 });
 
-test('a cut-off reply is requested again in halves', async () => {
+it('a cut-off reply is requested again in halves', async () => {
   const onPoints = ({ stage, lines }) =>
     stage === 'extract' && lines.length === 4
       ? { ...citeLines(lines.slice(0, 1)), isCutOff: true }
@@ -127,7 +127,7 @@ test('a cut-off reply is requested again in halves', async () => {
   expect(points.map(point => point.segmentIndexes)).toEqual([[0], [1], [2], [3]]);
 });
 
-test('an unavailable model fails the answer without smaller requests', async () => {
+it('an unavailable model fails the answer without smaller requests', async () => {
   const model = new ScriptedLanguageModel({
     onPoints: () => Promise.reject(new LanguageModelError('unavailable', 'Chat request failed')),
   });

@@ -4,10 +4,10 @@ import {
   createMeetingTexts,
   createTestSession,
 } from '@sayline/dev/models/language/test-session';
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 import { generateTitle } from './generate-title';
 
-test('reads the start and the end of a 4-hour transcript', async () => {
+it('reads the start and the end of a 4-hour transcript', async () => {
   const model = new ScriptedLanguageModel();
 
   await generateTitle(createTestSession(model), 'en', createLines(createMeetingTexts(2880)));
@@ -16,7 +16,7 @@ test('reads the start and the end of a 4-hour transcript', async () => {
   expect([indexes[0], indexes.at(-1)]).toEqual([0, 2879]);
 });
 
-test.each([
+it.each([
   ['removes enclosing quotation marks', '“Launch review”', 'Launch review'],
   ['keeps inner quotation marks', '"Alpha" or "Beta"', '"Alpha" or "Beta"'],
   ['makes one storable line', 'Launch\0\nreview', 'Launch review'],

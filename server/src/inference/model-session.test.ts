@@ -1,12 +1,12 @@
 import { setImmediate } from 'node:timers/promises';
 import { ScriptedLanguageModel } from '@sayline/dev/models/language/scripted-language-model';
 import { createTestSession } from '@sayline/dev/models/language/test-session';
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 import { mapBatches } from './model-session';
 
 const BATCHES = Array.from({ length: 40 }, (_, index) => index);
 
-test('two jobs together run as many batches at once as the concurrency allows', async () => {
+it('two jobs together run as many batches at once as the concurrency allows', async () => {
   const session = createTestSession(new ScriptedLanguageModel(), 4);
   const activeCounts = [];
   let activeCount = 0;
@@ -24,7 +24,7 @@ test('two jobs together run as many batches at once as the concurrency allows', 
   expect(Math.max(...activeCounts)).toBe(4);
 });
 
-test('a short job does not wait for the rest of a long job', async () => {
+it('a short job does not wait for the rest of a long job', async () => {
   const session = createTestSession(new ScriptedLanguageModel(), 4);
   const started = [];
   async function recordStart(batch) {
@@ -40,7 +40,7 @@ test('a short job does not wait for the rest of a long job', async () => {
   expect(started.indexOf('short')).toBe(4);
 });
 
-test('no batch starts after a failure', async () => {
+it('no batch starts after a failure', async () => {
   const session = createTestSession(new ScriptedLanguageModel(), 1);
   const started = [];
 

@@ -5,7 +5,7 @@ import {
   startScriptedChatServer,
 } from '@sayline/dev/models/language/scripted-chat-server';
 import { createLines, createTestSession } from '@sayline/dev/models/language/test-session';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { generatePoints } from '../answers/generate-points';
 import { generateTitle } from '../answers/generate-title';
 import { planBatches, translateBatch } from '../translations/translate-batch';
@@ -46,7 +46,7 @@ describe.each(Object.entries(PHRASES))('in %s with a 4,096-token context', (_, p
   );
   const transcript = removeSpaces(segments.map(segment => segment.text).join(''));
 
-  test('a 500-character question sends the whole transcript without overflow', async () => {
+  it('a 500-character question sends the whole transcript without overflow', async () => {
     const { server, session } = await startSession(() => ({ points: [] }));
     const task = { kind: 'question', question: repeatToLength(phrase, 500), language: null };
 
@@ -59,7 +59,7 @@ describe.each(Object.entries(PHRASES))('in %s with a 4,096-token context', (_, p
     );
   });
 
-  test('a translation covers the whole transcript without overflow', async () => {
+  it('a translation covers the whole transcript without overflow', async () => {
     const { server, session } = await startSession(lines => ({
       translations: lines.map(([index, text]) => ({ index, text })),
     }));
@@ -83,7 +83,7 @@ describe.each(Object.entries(PHRASES))('in %s with a 4,096-token context', (_, p
     );
   });
 
-  test('a title takes one request without overflow', async () => {
+  it('a title takes one request without overflow', async () => {
     const { server, session } = await startSession(() => ({ title: 'Beta' }));
 
     await generateTitle(session, null, segments);
@@ -93,7 +93,7 @@ describe.each(Object.entries(PHRASES))('in %s with a 4,096-token context', (_, p
   });
 });
 
-test.each(['summary', 'key_points', 'action_items', 'question'])(
+it.each(['summary', 'key_points', 'action_items', 'question'])(
   'a full merge request for %s leaves 750 of 4,096 tokens for the reply',
   kind => {
     const prompt = createPointsPrompt({

@@ -3,7 +3,7 @@ import {
   ScriptedLanguageModel,
 } from '@sayline/dev/models/language/scripted-language-model';
 import { createLines, createTestSession } from '@sayline/dev/models/language/test-session';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { LanguageModelError } from '../inference/language-model';
 import { planBatches, translateBatch } from './translate-batch';
 
@@ -18,7 +18,7 @@ function getRequestedIndexes(model) {
 describe('a faulty first reply', () => {
   const [zero, one, two, three, four, five] = TRANSLATED;
 
-  test.each([
+  it.each([
     { fault: 'reorders segments', items: [five, two, zero, one, four, three], repeated: [] },
     { fault: 'adds a segment', items: [...TRANSLATED, { index: 6, text: 'six' }], repeated: [] },
     { fault: 'is cut off', items: [zero, one, two, three], isCutOff: true, repeated: [[4, 5]] },
@@ -50,7 +50,7 @@ describe('a faulty first reply', () => {
   });
 });
 
-test('a model that always merges its last two lines still translates each one', async () => {
+it('a model that always merges its last two lines still translates each one', async () => {
   const model = new ScriptedLanguageModel({
     onTranslation: request =>
       request.lines.length > 1
@@ -63,7 +63,7 @@ test('a model that always merges its last two lines still translates each one', 
   expect(translations).toEqual(TRANSLATED);
 });
 
-test('a model that never replies with JSON fails after a few requests', async () => {
+it('a model that never replies with JSON fails after a few requests', async () => {
   const model = new ScriptedLanguageModel({
     onTranslation: () => Promise.reject(new LanguageModelError('invalid_reply', 'Not JSON')),
   });
@@ -81,7 +81,7 @@ test('a model that never replies with JSON fails after a few requests', async ()
   ]);
 });
 
-test('a request carries the neighbouring segments as context', async () => {
+it('a request carries the neighbouring segments as context', async () => {
   const model = new ScriptedLanguageModel();
 
   await translateBatch(createTestSession(model), TASK, [SEGMENTS[3]]);
@@ -91,7 +91,7 @@ test('a request carries the neighbouring segments as context', async () => {
   ]);
 });
 
-test('segments that are not consecutive go into separate batches', () => {
+it('segments that are not consecutive go into separate batches', () => {
   const [zero, one, , , four] = SEGMENTS;
 
   expect(planBatches([zero, one, four], 4096)).toEqual([[zero, one], [four]]);
