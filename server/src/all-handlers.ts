@@ -17,7 +17,7 @@ import { setNoteTeam } from './teams/set-note-team';
 import { transcriptionHandlers } from './transcription/transcription-handlers';
 import { requestTranslation } from './translations/request-translation';
 
-export const allHandlers: Partial<RouteHandlers> = {
+export const allHandlers: RouteHandlers = {
   getHealth,
   getChanges,
   correctSegment,

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { ApiError } from '../http/api-error';
 
 export const GOOGLE_ISSUER = 'https://accounts.google.com';
-const GOOGLE_KEYS_URL = 'https://www.googleapis.com/oauth2/v3/certs';
+export const GOOGLE_KEYS_URL = 'https://www.googleapis.com/oauth2/v3/certs';
 
 export interface Identity {
   subject: string;

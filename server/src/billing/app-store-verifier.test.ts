@@ -76,7 +76,7 @@ async function signNotification(signedTransactionInfo, signingChain = chain) {
       signedTransactionInfo,
     },
   });
-  return { payload, authorizationHeader: undefined };
+  return { payload };
 }
 
 function setStatus(item, path = STATUS_PATH) {

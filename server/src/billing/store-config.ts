@@ -7,12 +7,13 @@ import {
 import { androidpublisher, auth } from '@googleapis/androidpublisher';
 import { createRemoteJWKSet } from 'jose';
 import { z } from 'zod';
+import { GOOGLE_KEYS_URL } from '../accounts/id-token-verifier';
 import { ApiError } from '../http/api-error';
+import { StartupError } from '../startup-error';
 import { AppStoreVerifier } from './app-store-verifier';
 import { PlayVerifier } from './play-verifier';
 import type { StoreVerifier, StoreVerifiers } from './store-verifier';
 
-const GOOGLE_KEY_SET_URL = new URL('https://www.googleapis.com/oauth2/v3/certs');
 const PLAY_API_SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
 
 const appStoreConfigSchema = z.object({
@@ -61,14 +62,25 @@ function selectStoreConfig<Schema extends z.ZodObject>(
     return null;
   }
   if (missingNames.length > 0) {
-    throw new Error(`Store credentials are incomplete: ${missingNames.join(', ')} must be set`);
+    throw new StartupError(
+      `Store credentials are incomplete: ${missingNames.join(', ')} must be set`,
+    );
   }
   return schema.parse(config);
 }
 
+function readCredentialFile(path: string): Buffer {
+  try {
+    return readFileSync(path);
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    throw new StartupError(`Cannot read the store credential file ${path} (${code})`);
+  }
+}
+
 function createAppStoreVerifier(config: z.infer<typeof appStoreConfigSchema>): StoreVerifier {
-  const rootCertificate = readFileSync(config.APP_STORE_ROOT_CERTIFICATE_PATH);
-  const privateKey = readFileSync(config.APP_STORE_PRIVATE_KEY_PATH, 'utf8');
+  const rootCertificate = readCredentialFile(config.APP_STORE_ROOT_CERTIFICATE_PATH);
+  const privateKey = readCredentialFile(config.APP_STORE_PRIVATE_KEY_PATH).toString();
   const isRevocationChecked = true;
   // App Review buys in the sandbox. Xcode's environments are unsigned and must never be listed.
   return new AppStoreVerifier(
@@ -94,7 +106,7 @@ function createAppStoreVerifier(config: z.infer<typeof appStoreConfigSchema>): S
 
 function createPlayVerifier(config: z.infer<typeof playConfigSchema>): StoreVerifier {
   const key = serviceAccountKeySchema.parse(
-    JSON.parse(readFileSync(config.PLAY_SERVICE_ACCOUNT_KEY_PATH, 'utf8')),
+    JSON.parse(readCredentialFile(config.PLAY_SERVICE_ACCOUNT_KEY_PATH).toString()),
   );
   return new PlayVerifier({
     packageName: config.PLAY_PACKAGE_NAME,
@@ -103,7 +115,7 @@ function createPlayVerifier(config: z.infer<typeof playConfigSchema>): StoreVeri
       auth: new auth.JWT({ email: key.client_email, key: key.private_key, scopes: PLAY_API_SCOPE }),
     }),
     pushAuthentication: {
-      keySet: createRemoteJWKSet(GOOGLE_KEY_SET_URL),
+      keySet: createRemoteJWKSet(new URL(GOOGLE_KEYS_URL)),
       audience: config.PLAY_PUSH_AUDIENCE,
       serviceAccountEmail: config.PLAY_PUSH_SERVICE_ACCOUNT_EMAIL,
     },

@@ -16,7 +16,7 @@ export interface StoreSubscription {
 
 export interface StoreNotification {
   payload: string;
-  authorizationHeader: string | undefined;
+  authorizationHeader?: string;
 }
 
 /**
