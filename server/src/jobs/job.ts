@@ -3,7 +3,7 @@ import type { ServerContext } from '../context';
 import type { Queryable } from '../database/database';
 
 /** Each pool has its own concurrency, so that one kind of work cannot starve another. */
-export type JobPool = 'speech' | 'language' | 'audio' | 'general';
+export type JobPool = 'speech' | 'language' | 'audio' | 'playback' | 'general';
 
 export interface JobAttempt {
   /** 1 for the first attempt. */

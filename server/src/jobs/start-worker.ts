@@ -7,6 +7,7 @@ import type { Job, JobPool } from './job';
 import { createQueueLogger } from './queue-logger';
 
 const AUDIO_CONCURRENCY = 4;
+const PLAYBACK_CONCURRENCY = 2;
 const GENERAL_CONCURRENCY = 8;
 /** Language jobs take turns per request, so with spare slots a short job passes the long ones. */
 const LANGUAGE_SPARE_JOB_COUNT = 20;
@@ -14,7 +15,7 @@ const POLL_INTERVAL_MS = 1000;
 /** After this time, a shutdown aborts the jobs that are still running, and they are retried. */
 const DRAIN_TIMEOUT_MS = 20_000;
 /** Each runner holds one connection for LISTEN; the others fetch and complete jobs. */
-const QUEUE_POOL_SIZE = 7;
+const QUEUE_POOL_SIZE = 8;
 
 export interface Worker {
   /** Settles when a runner has ended, which without `stop` means that it failed. */
@@ -29,6 +30,7 @@ export async function startWorker(context: ServerContext, jobs: Job<unknown>[]):
     speech: config.SPEECH_CONCURRENCY,
     language: config.LLM_CONCURRENCY + LANGUAGE_SPARE_JOB_COUNT,
     audio: AUDIO_CONCURRENCY,
+    playback: PLAYBACK_CONCURRENCY,
     general: GENERAL_CONCURRENCY,
   };
   const pgPool = createPool(config.DATABASE_URL, QUEUE_POOL_SIZE, logger);

@@ -1,0 +1,98 @@
+import { once } from 'node:events';
+import { setUpTestServer } from '@sayline/dev/testing/server/set-up-test-server';
+import { sql } from 'drizzle-orm';
+import { expect, it, onTestFinished, vi } from 'vitest';
+import { jobHeartbeats } from '../database/schema/jobs';
+import { unlockAbandonedJobs } from './heartbeat';
+import { enqueueJob } from './job';
+import { startWorker } from './start-worker';
+
+const server = await setUpTestServer();
+const { database } = server.context;
+
+function createJob(name, fields) {
+  return { name, pool: 'general', maxAttempts: 3, run: vi.fn(), ...fields };
+}
+
+async function runToEnd(job) {
+  await enqueueJob(database, job, { id: 7 });
+  const worker = await startWorker(server.context, [job]);
+  await server.runAllJobs();
+  await worker.stop();
+}
+
+/** Enqueues a job in the state that a worker leaves when it took the job a minute ago. */
+async function insertLockedJob(name, { hasHeartbeat }) {
+  const { rows } = await database.execute(sql`select id from graphile_worker.add_job(${name})`);
+  const [{ id }] = rows;
+  if (hasHeartbeat) {
+    await database.insert(jobHeartbeats).values({ jobId: BigInt(id) });
+  }
+  await database.execute(sql`
+    update graphile_worker._private_jobs
+    set locked_by = ${name}, locked_at = now() - interval '1 minute' where id = ${id}`);
+  onTestFinished(() => database.execute(sql`delete from graphile_worker._private_jobs`));
+  return id;
+}
+
+async function readLockOwner(id) {
+  const { rows } = await database.execute(
+    sql`select locked_by from graphile_worker.jobs where id = ${id}`,
+  );
+  return rows[0].locked_by;
+}
+
+it('retries a job until it succeeds', async () => {
+  const job = createJob('flaky', { run: vi.fn().mockRejectedValueOnce(new Error('Outage')) });
+
+  await runToEnd(job);
+
+  expect(job.run).toHaveBeenCalledTimes(2);
+});
+
+it('calls handleExhaustion after the last attempt', async () => {
+  const run = vi.fn().mockRejectedValue(new Error('Outage'));
+  const job = createJob('failing', { run, handleExhaustion: vi.fn() });
+
+  await runToEnd(job);
+
+  expect(run).toHaveBeenCalledTimes(3);
+  expect(job.handleExhaustion).toHaveBeenCalledExactlyOnceWith(server.context, { id: 7 });
+});
+
+it('lets a running job finish before it stops', async () => {
+  const release = new EventTarget();
+  const events = [];
+  const job = createJob('slow', {
+    async run() {
+      events.push('started');
+      await once(release, 'release');
+      events.push('finished');
+    },
+  });
+  await enqueueJob(database, job, {});
+  const worker = await startWorker(server.context, [job]);
+  await expect.poll(() => events, { timeout: 10_000 }).toEqual(['started']);
+
+  const stopped = worker.stop().then(() => events.push('stopped'));
+  release.dispatchEvent(new Event('release'));
+  await stopped;
+
+  expect(events).toEqual(['started', 'finished', 'stopped']);
+});
+
+it('unlocks a job without a heartbeat', async () => {
+  const id = await insertLockedJob('abandoned', { hasHeartbeat: false });
+
+  await unlockAbandonedJobs(database);
+
+  expect(await readLockOwner(id)).toBeNull();
+});
+
+it('leaves a long job with a heartbeat locked', async () => {
+  const id = await insertLockedJob('long_running', { hasHeartbeat: true });
+
+  await unlockAbandonedJobs(database);
+
+  expect(await readLockOwner(id)).toBe('long_running');
+});
