@@ -4,6 +4,7 @@ import { getNoteDirectory } from './audio-paths';
 import type { Transaction } from './local-database';
 import { addPendingChange } from './pending-changes';
 import * as schema from './schema';
+import { getNoteRow, updateNoteRow } from './tables/notes';
 
 export interface NoteFiles {
   userId: string;
@@ -40,4 +41,24 @@ export async function deleteNotePermanently(
 ): Promise<void> {
   await removeNote(tx, files, noteId);
   await addPendingChange(tx, { type: 'deleteNote', params: { noteId } });
+}
+
+/**
+ * Removes a note that the server no longer has. A running recording stays, because its speaker does
+ * not know of the deletion; `finishRecording` saves it as a new note.
+ */
+export async function applyServerDeletion(
+  tx: Transaction,
+  files: NoteFiles,
+  noteId: string,
+): Promise<void> {
+  if (!(await getNoteRow(tx.db, noteId))?.isRecording) {
+    return removeNote(tx, files, noteId);
+  }
+  await tx.db.delete(schema.outbox).where(eq(schema.outbox.noteId, noteId));
+  await updateNoteRow(tx, noteId, {
+    isOnServer: false,
+    uploadState: 'refused',
+    uploadErrorCode: 'note_deleted',
+  });
 }

@@ -4,11 +4,22 @@ import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { getRefusalCode } from '../api/api-error';
 import { invalidateLiveQueries } from '../database/hooks/use-live-query';
+import type { AppServices } from '../services/app-services';
 import { useServices } from '../services/ServicesProvider';
 import { SessionContext } from './session-context';
-import { createSessionManager } from './session-manager';
+import { createSessionManager, type SessionManager } from './session-manager';
 
 const MAX_QUERY_RETRY_COUNT = 2;
+
+// Android unmounts the React tree while the process and a recording go on, so the next tree must
+// find the same open account.
+const sessionManagers = new WeakMap<AppServices, SessionManager>();
+
+function getSessionManager(services: AppServices): SessionManager {
+  const manager = sessionManagers.get(services) ?? createSessionManager(services);
+  sessionManagers.set(services, manager);
+  return manager;
+}
 
 function createQueryClient(): QueryClient {
   // `always`, because database queries work offline and a server call must fail, not wait.
@@ -28,20 +39,18 @@ function createQueryClient(): QueryClient {
 /** Restores the session at launch, and keeps the open account's queries and sync running. */
 export function SessionProvider({ children }: { children: ReactNode }): ReactElement {
   const services = useServices();
-  const [manager] = useState(() => createSessionManager(services));
+  const [manager] = useState(() => getSessionManager(services));
   const [queryClient] = useState(createQueryClient);
   const [launchError, setLaunchError] = useState<unknown>(null);
   const status = useStore(manager.store, state => state.status);
   const accountContext = useStore(manager.store, state => state.context);
 
   useEffect(() => {
-    const unsubscribe = services.networkMonitor.subscribe(manager.setNetworkState);
-    manager.restore().catch(setLaunchError);
+    manager.open().catch(setLaunchError);
     return () => {
-      unsubscribe();
-      manager.close();
+      manager.closeUnlessRecording();
     };
-  }, [manager, services.networkMonitor]);
+  }, [manager]);
 
   useEffect(() => {
     if (!accountContext) {

@@ -6,6 +6,7 @@ import { ApiError } from '../api/api-error';
 import { getUnsyncedWork } from '../database/tables/uploads';
 import type { AppServices } from '../services/app-services';
 import type { NetworkState } from '../services/network-monitor';
+import type { Unsubscribe } from '../services/unsubscribe';
 import {
   AccountNotStoredError,
   openAccountContext,
@@ -38,16 +39,21 @@ export interface SessionActions {
 export interface SessionManager {
   store: StoreApi<SessionState>;
   actions: SessionActions;
-  /** Opens the stored session without the network. */
-  restore(): Promise<void>;
-  setNetworkState(network: NetworkState): void;
+  /** Opens the stored session, without the network, unless an account is open already. */
+  open(): Promise<void>;
   /** Closes the database and keeps the stored session. */
-  close(): Promise<void>;
+  closeUnlessRecording(): Promise<void>;
 }
 
 export type SessionServices = Pick<
   AppServices,
-  'apiBaseUrl' | 'crashReporter' | 'fileStore' | 'identityProvider' | 'secureStore' | 'sqlDriver'
+  | 'apiBaseUrl'
+  | 'crashReporter'
+  | 'fileStore'
+  | 'identityProvider'
+  | 'networkMonitor'
+  | 'secureStore'
+  | 'sqlDriver'
 >;
 
 export function createSessionManager(services: SessionServices): SessionManager {
@@ -60,6 +66,12 @@ export function createSessionManager(services: SessionServices): SessionManager 
   const runExclusively = pLimit(1);
   // An account's client keeps its own object, so it can never send the next account's token.
   let credentials = { sessionToken: '' };
+  let unsubscribeFromNetwork: Unsubscribe | undefined;
+
+  function setNetworkState(network: NetworkState): void {
+    store.setState({ network });
+    store.getState().context?.sync.setNetworkState(network);
+  }
 
   function createAccountApi(sessionToken: string): ApiClient {
     const ownCredentials = { sessionToken };
@@ -174,18 +186,25 @@ export function createSessionManager(services: SessionServices): SessionManager 
         }),
     },
 
-    restore: () => runExclusively(restoreSession),
-
-    setNetworkState: network => {
-      store.setState({ network });
-      store.getState().context?.sync.setNetworkState(network);
+    open: () => {
+      unsubscribeFromNetwork ??= services.networkMonitor.subscribe(setNetworkState);
+      return runExclusively(() => (store.getState().context ? undefined : restoreSession()));
     },
 
-    close: () =>
-      runExclusively(async () => {
-        const { context } = store.getState();
+    closeUnlessRecording: async () => {
+      const { context } = store.getState();
+      if (context?.isRecording()) {
+        return;
+      }
+      unsubscribeFromNetwork?.();
+      unsubscribeFromNetwork = undefined;
+      // The state changes at once, so that a tree mounted next never gets the closing account.
+      store.setState({ status: 'loading', context: null });
+      await runExclusively(async () => {
+        const openContext = context ?? store.getState().context;
         store.setState({ status: 'loading', context: null });
-        await context?.close();
-      }),
+        await openContext?.close();
+      });
+    },
   };
 }

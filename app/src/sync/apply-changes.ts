@@ -1,6 +1,6 @@
 import type { SyncChange } from '@sayline/contracts';
 import type { Transaction } from '../database/local-database';
-import { removeNote, type NoteFiles } from '../database/remove-note';
+import { applyServerDeletion, type NoteFiles } from '../database/remove-note';
 import { removeAnswer, saveServerAnswer } from '../database/tables/answers';
 import { getNoteRow, saveServerNote } from '../database/tables/notes';
 import { listDeletedNoteIds } from '../database/tables/outbox';
@@ -30,7 +30,7 @@ async function applyChange(tx: Transaction, files: NoteFiles, change: SyncChange
     case 'note_removed': {
       const row = await getNoteRow(tx.db, change.id);
       // The audio of a note that the server has not acknowledged exists only on this phone.
-      return row?.isOnServer === false ? undefined : removeNote(tx, files, change.id);
+      return row?.isOnServer === false ? undefined : applyServerDeletion(tx, files, change.id);
     }
     case 'segment_page':
       return saveServerSegmentPage(tx, change);
@@ -59,20 +59,14 @@ export async function applyChanges(
   files: NoteFiles,
   changes: readonly SyncChange[],
 ): Promise<void> {
-  // Tags come first, because applying a note's pending tag changes follows their merges.
-  const tagChanges = changes.filter(isTagChange);
-  for (const change of tagChanges) {
-    await applyChange(tx, files, change);
-  }
-  if (tagChanges.length > 0) {
-    await rebuildTags(tx);
-  }
-
   const deletedNoteIds = await listDeletedNoteIds(tx.db);
   for (const change of changes) {
     const noteId = getNoteId(change);
-    if (!isTagChange(change) && !(noteId && deletedNoteIds.has(noteId))) {
+    if (!noteId || !deletedNoteIds.has(noteId)) {
       await applyChange(tx, files, change);
     }
+  }
+  if (changes.some(isTagChange)) {
+    await rebuildTags(tx);
   }
 }

@@ -4,7 +4,7 @@ import { getRefusalCode } from '../api/api-error';
 import type { Transaction } from '../database/local-database';
 import type { OutboxChange } from '../database/outbox-change';
 import { removePendingChange } from '../database/pending-changes';
-import { removeNote } from '../database/remove-note';
+import { applyServerDeletion } from '../database/remove-note';
 import { outbox, refusedChanges, type OutboxEntry } from '../database/schema';
 import { updateNoteRow } from '../database/tables/notes';
 import { setStoredValue } from '../database/tables/stored-values';
@@ -82,7 +82,7 @@ export async function pushChanges(
       if (refusalCode === null) {
         await markSent(tx, entry);
       } else if (refusalCode === 'note_deleted' && entry.noteId) {
-        await removeNote(tx, context, entry.noteId);
+        await applyServerDeletion(tx, context, entry.noteId);
       } else {
         await revertChange(tx, entry, refusalCode);
       }

@@ -49,6 +49,7 @@ export class SyncEngine {
     const uploadQueue = new UploadQueue(context, {
       isEnabled: () => this.isConnected() && getUploadWaitReason(this.store.getState()) === null,
       onTranscriptionAnswered: () => this.pullResult(),
+      onPartUploaded: () => this.store.setState({ isUnreachable: false }),
     });
     const isStarted = (): boolean => this.store.getState().isStarted;
     const isConnected = (): boolean => this.isConnected();

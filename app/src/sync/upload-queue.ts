@@ -2,7 +2,7 @@ import { MAX_UPLOAD_PART_BYTE_COUNT } from '@sayline/contracts';
 import { and, desc, eq, gt, inArray, isNull, notInArray, or, sql } from 'drizzle-orm';
 import { ApiError, getErrorCode, getRefusalCode } from '../api/api-error';
 import type { SqlDatabase } from '../database/local-database';
-import { removeNote } from '../database/remove-note';
+import { applyServerDeletion } from '../database/remove-note';
 import { notes, type NoteRow } from '../database/schema';
 import { updateNoteRow, type NoteRowUpdate } from '../database/tables/notes';
 import { getSyncCursor } from './pull-changes';
@@ -18,6 +18,7 @@ export interface UploadQueueOptions {
   isEnabled(): boolean;
   /** Called when the server has answered a request to transcribe. */
   onTranscriptionAnswered(): void;
+  onPartUploaded(): void;
 }
 
 /**
@@ -140,6 +141,7 @@ export class UploadQueue {
         this.partByteCount = Math.min(MAX_UPLOAD_PART_BYTE_COUNT, length * 2);
       }
       await this.updateNote(row, { uploadedByteCount: byteCount });
+      this.options.onPartUploaded();
     } catch (error) {
       if (getErrorCode(error) === 'timeout') {
         this.partByteCount = Math.max(MIN_PART_BYTE_COUNT, Math.floor(length / 2));
@@ -171,7 +173,7 @@ export class UploadQueue {
       throw error;
     }
     if (code === 'note_deleted') {
-      return this.context.database.write(tx => removeNote(tx, this.context, row.id));
+      return this.context.database.write(tx => applyServerDeletion(tx, this.context, row.id));
     }
     if (serverByteCount !== undefined && serverByteCount !== row.uploadedByteCount) {
       return this.updateNote(row, { uploadedByteCount: serverByteCount });

@@ -1,10 +1,11 @@
 import { routes, type Note, type RecordingMode } from '@sayline/contracts';
 import { and, eq, isNull } from 'drizzle-orm';
 import { v4 as createUuid } from 'uuid';
+import { ApiError } from '../../api/api-error';
 import { getNoteDirectory, getSafeExtension, getTemporaryDirectory } from '../audio-paths';
 import type { OutboxChange } from '../outbox-change';
 import { addPendingChange } from '../pending-changes';
-import { deleteNotePermanently } from '../remove-note';
+import { deleteNotePermanently, removeNote } from '../remove-note';
 import { notes } from '../schema';
 import { getNoteRow, insertNote, updateNoteRow, type NoteRowUpdate } from '../tables/notes';
 import { getStoredValue } from '../tables/stored-values';
@@ -20,6 +21,11 @@ export interface RecordingFile {
 export interface InterruptedRecording extends RecordingFile {
   /** The length last reported. The server may have these bytes, so they must not change. */
   byteCount: number;
+}
+
+export interface RecordingResult {
+  durationSec: number;
+  peaks: number[];
 }
 
 export interface AudioImport {
@@ -42,7 +48,7 @@ export interface RecordingActions {
     noteId: string,
     progress: { byteCount: number; durationSec: number },
   ): Promise<void>;
-  finishRecording(noteId: string, result: { durationSec: number; peaks: number[] }): Promise<void>;
+  finishRecording(noteId: string, result: RecordingResult): Promise<void>;
   discardRecording(noteId: string): Promise<void>;
   /** The recordings that an earlier process did not finish. */
   listInterruptedRecordings(): Promise<InterruptedRecording[]>;
@@ -108,20 +114,52 @@ export function createRecordingActions(context: ActionContext): RecordingActions
     });
   }
 
+  async function createRecording(fields: Omit<NewNoteFields, 'source'>): Promise<RecordingFile> {
+    const noteId = createUuid();
+    const directory = getNoteDirectory(userId, noteId);
+    const audioPath = `${directory}/original.aac`;
+    await fileStore.createDirectory(directory);
+    await createNote(
+      noteId,
+      { ...fields, source: 'recorded' },
+      { localAudioPath: audioPath, isRecording: true },
+    );
+    activeRecordingIds.add(noteId);
+    return { noteId, audioPath };
+  }
+
+  async function finishRecording(noteId: string, result: RecordingResult): Promise<void> {
+    // Released first: when a write fails on a full disk, the note counts as interrupted.
+    activeRecordingIds.delete(noteId);
+    const row = await database.read(db => getNoteRow(db, noteId));
+    if (!row?.localAudioPath) {
+      throw new ApiError('note_deleted');
+    }
+    const localByteCount = (await fileStore.getByteCount(row.localAudioPath)) ?? 0;
+    if (row.uploadErrorCode === 'note_deleted' && localByteCount > 0) {
+      // The server refuses the id of a deleted note for good, so the audio needs a new note.
+      const { title, mode, languageRequested } = row.note;
+      const replacement = await createRecording({ title, mode, languageRequested });
+      await fileStore.move(row.localAudioPath, replacement.audioPath);
+      await database.write(tx => removeNote(tx, context, noteId));
+      return finishRecording(replacement.noteId, result);
+    }
+    await database.write(async tx => {
+      await updateNoteRow(tx, noteId, {
+        isRecording: false,
+        localByteCount,
+        localDurationSec: Math.round(result.durationSec),
+        localPeaks: result.peaks,
+        // A refusal of the live upload is not final: the complete audio gets its own answer.
+        ...(row.isOnServer && { uploadState: 'waiting', uploadErrorCode: null }),
+      });
+      tx.publish('uploads');
+    });
+  }
+
   return {
-    createRecording: async fields => {
-      const noteId = createUuid();
-      const directory = getNoteDirectory(userId, noteId);
-      const audioPath = `${directory}/original.aac`;
-      await fileStore.createDirectory(directory);
-      await createNote(
-        noteId,
-        { ...fields, source: 'recorded' },
-        { localAudioPath: audioPath, isRecording: true },
-      );
-      activeRecordingIds.add(noteId);
-      return { noteId, audioPath };
-    },
+    createRecording,
+    finishRecording,
 
     reportRecordingProgress: (noteId, { byteCount, durationSec }) =>
       database.write(async tx => {
@@ -131,28 +169,6 @@ export function createRecordingActions(context: ActionContext): RecordingActions
         });
         tx.publish('uploads');
       }),
-
-    finishRecording: (noteId, { durationSec, peaks }) => {
-      // Released first: when the write fails on a full disk, the note counts as interrupted.
-      activeRecordingIds.delete(noteId);
-      return database.write(async tx => {
-        const row = await getNoteRow(tx.db, noteId);
-        if (!row?.localAudioPath) {
-          // Another phone deleted the note while it was being recorded.
-          return fileStore.remove(getNoteDirectory(userId, noteId));
-        }
-        const isCreationRefused = !row.isOnServer && row.uploadState === 'refused';
-        await updateNoteRow(tx, noteId, {
-          isRecording: false,
-          localByteCount: (await fileStore.getByteCount(row.localAudioPath)) ?? 0,
-          localDurationSec: Math.round(durationSec),
-          localPeaks: peaks,
-          ...(row.uploadState === 'refused' &&
-            !isCreationRefused && { uploadState: 'waiting', uploadErrorCode: null }),
-        });
-        tx.publish('uploads');
-      });
-    },
 
     discardRecording: noteId => {
       activeRecordingIds.delete(noteId);

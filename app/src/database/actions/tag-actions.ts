@@ -4,9 +4,11 @@ import {
   MAX_TAGS_PER_USER,
   tagNameSchema,
 } from '@sayline/contracts';
+import { eq } from 'drizzle-orm';
 import { v4 as createUuid } from 'uuid';
-import type { Transaction } from '../local-database';
+import type { SqlDatabase, Transaction } from '../local-database';
 import { addPendingChange } from '../pending-changes';
+import { tags } from '../schema';
 import { listTags } from '../tables/tags';
 import type { LocalTag } from '../types';
 import { assertBelowLimit, requireOwnNote, type ActionContext } from './action-context';
@@ -22,43 +24,58 @@ export interface TagActions {
 }
 
 async function findOrCreateTag(tx: Transaction, name: string): Promise<LocalTag> {
-  const tags = await listTags(tx.db);
+  const userTags = await listTags(tx.db);
   const key = getCaseInsensitiveKey(name);
-  const existing = tags.find(tag => getCaseInsensitiveKey(tag.name) === key);
+  const existing = userTags.find(tag => getCaseInsensitiveKey(tag.name) === key);
   if (existing) {
     return { id: existing.id, name: existing.name };
   }
-  assertBelowLimit(tags.length, MAX_TAGS_PER_USER);
+  assertBelowLimit(userTags.length, MAX_TAGS_PER_USER);
   const id = createUuid();
   await addPendingChange(tx, { type: 'createTag', params: { tagId: id }, body: { name } });
   return { id, name };
 }
 
+/** `tagId` and the ids of the tags that merged into it, under any of which a note can have it. */
+async function listTagAliases(db: SqlDatabase, tagId: string): Promise<string[]> {
+  const rows = await db.select({ id: tags.id }).from(tags).where(eq(tags.resolvedId, tagId));
+  return [tagId, ...rows.map(row => row.id)];
+}
+
 export function createTagActions({ database, userId, getEditedAt }: ActionContext): TagActions {
-  async function setNoteTag(
+  function setNoteTag(
     tx: Transaction,
     params: { noteId: string; tagId: string },
     isAttached: boolean,
   ): Promise<void> {
-    const { note } = await requireOwnNote(tx.db, userId, params.noteId);
-    if (isAttached && !note.tagIds.includes(params.tagId)) {
-      assertBelowLimit(note.tagIds.length, MAX_TAGS_PER_NOTE);
-    }
     const body = { isAttached, editedAt: getEditedAt() };
-    await addPendingChange(tx, { type: 'setNoteTag', params, body });
+    return addPendingChange(tx, { type: 'setNoteTag', params, body });
+  }
+
+  async function attachTag(tx: Transaction, noteId: string, tagId: string): Promise<void> {
+    const { note } = await requireOwnNote(tx.db, userId, noteId);
+    assertBelowLimit(note.tagIds.filter(id => id !== tagId).length, MAX_TAGS_PER_NOTE);
+    await setNoteTag(tx, { noteId, tagId }, true);
   }
 
   return {
     addTag: (noteId, name) =>
       database.write(async tx => {
         const tag = await findOrCreateTag(tx, tagNameSchema.parse(name));
-        await setNoteTag(tx, { noteId, tagId: tag.id }, true);
+        await attachTag(tx, noteId, tag.id);
         return tag;
       }),
 
-    attachTag: (noteId, tagId) => database.write(tx => setNoteTag(tx, { noteId, tagId }, true)),
+    attachTag: (noteId, tagId) => database.write(tx => attachTag(tx, noteId, tagId)),
 
-    detachTag: (noteId, tagId) => database.write(tx => setNoteTag(tx, { noteId, tagId }, false)),
+    detachTag: (noteId, tagId) =>
+      database.write(async tx => {
+        const { note } = await requireOwnNote(tx.db, userId, noteId);
+        const aliases = await listTagAliases(tx.db, tagId);
+        for (const attachedId of note.tagIds.filter(id => aliases.includes(id))) {
+          await setNoteTag(tx, { noteId, tagId: attachedId }, false);
+        }
+      }),
 
     renameTag: (tagId, name) =>
       database.write(tx =>

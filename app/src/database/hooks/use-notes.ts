@@ -1,4 +1,3 @@
-import { keepPreviousData } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import { useAccountContext } from '../../session/use-session';
 import type { NotePage } from '../note-reader';
@@ -48,7 +47,10 @@ export function useNotes(filter: NoteFilter): Paging & { notes: LocalNote[] | un
       load: () => database.read(db => noteReader.listNotes(db, filter, limit)),
     },
     // NoteReader keeps unchanged notes identical by id; structural sharing compares by index.
-    { placeholderData: keepPreviousData, structuralSharing: false },
+    {
+      placeholderData: previous => (previous?.notes.length ? previous : undefined),
+      structuralSharing: false,
+    },
   );
   const paging = usePaging(page?.hasMore ?? false, page?.notes.length ?? 0, extendLimit);
   return { ...paging, notes: page?.notes };
@@ -64,7 +66,7 @@ export function useNote(noteId: string): LocalNote | null | undefined {
   });
 }
 
-/** Keeps the previous results while those of a new query load. */
+/** While a new query loads, `results` holds the previous ones, or undefined if there were none. */
 export function useNoteSearch(
   request: NoteFilter & { query: string },
 ): Paging & { results: SearchResult[] | undefined } {
@@ -76,7 +78,7 @@ export function useNoteSearch(
       topics: ['notes', 'tags', 'search'],
       load: () => searchNotes(context, { ...request, limit }),
     },
-    { placeholderData: keepPreviousData },
+    { placeholderData: previous => (previous?.results.length ? previous : undefined) },
   );
   const paging = usePaging(page?.hasMore ?? false, page?.results.length ?? 0, extendLimit);
   return { ...paging, results: page?.results };

@@ -1,6 +1,6 @@
 import type { TextRange } from '../types';
 import { findFoldedRanges, foldSegmentText, foldText, unfoldRanges } from './fold-text';
-import { findSegmentIndex, getSegmentOffsets } from './segment-offsets';
+import { findPartIndex, getPartOffsets } from './part-offsets';
 
 export interface SegmentMatchPart extends TextRange {
   segmentIndex: number;
@@ -23,7 +23,7 @@ interface FoldedSegments {
 
 function foldSegments(segments: readonly SearchableSegment[]): FoldedSegments {
   const texts = segments.map(segment => foldSegmentText(segment.text));
-  return { text: texts.join(''), offsets: getSegmentOffsets(texts.map(text => text.length)) };
+  return { text: texts.join(''), offsets: getPartOffsets(texts.map(text => text.length)) };
 }
 
 function splitRange(
@@ -31,8 +31,8 @@ function splitRange(
   offsets: readonly number[],
   range: TextRange,
 ): SegmentMatchPart[] {
-  const firstIndex = findSegmentIndex(offsets, range.start);
-  const lastIndex = findSegmentIndex(offsets, range.end - 1);
+  const firstIndex = findPartIndex(offsets, range.start);
+  const lastIndex = findPartIndex(offsets, range.end - 1);
   return segments.slice(firstIndex, lastIndex + 1).flatMap(({ index, text }, partIndex) => {
     const offset = offsets[firstIndex + partIndex] ?? 0;
     const foldedRange = { start: Math.max(0, range.start - offset), end: range.end - offset };

@@ -1,9 +1,10 @@
 import type { TextRange } from '../types';
+import { findPartIndex, getPartOffsets } from './part-offsets';
 
 /** Printable ASCII words with single spaces between them: folding only lowercases such text. */
 const IRREGULAR_TEXT = /[^ -~]| {2}|^ | $/;
-/** A character with the marks and Hangul jamo that combine with it. */
-const CLUSTER = /[^][\p{M}\u1160-\u11FF\uFF9E\uFF9F]*/gu;
+/** A run of such words, or one character with the marks and Hangul jamo that combine with it. */
+const PIECE = /[!-~]+(?: [!-~]+)*(?!\p{M})|[^][\p{M}\u1160-\u11FF\uFF9E\uFF9F]*/gu;
 /**
  * Accents, Hebrew points, Arabic vowel marks and tatweel, and invisible characters. The vowel signs
  * of Indic scripts and Thai, and Japanese voicing marks, distinguish words and are kept.
@@ -61,20 +62,20 @@ function isSpaceKeptAfter(foldedText: string): boolean {
   return foldedText !== '' && foldedText !== ' ' && !UNSPACED_SCRIPT_END.test(foldedText.slice(-1));
 }
 
-/** Calls `visit` with each folded piece of `text` and the range of `text` that it came from. */
-function visitFoldedClusters(
+/** Calls `visit` with each piece of `text` that folding keeps, and the piece's offset in `text`. */
+function visitFoldedPieces(
   text: string,
-  visit: (folded: string, start: number, end: number) => void,
+  visit: (folded: string, piece: string, offset: number) => void,
 ): void {
-  let start = 0;
+  let offset = 0;
   let previous = '';
-  for (const cluster of text.match(CLUSTER) ?? []) {
-    const folded = foldCluster(cluster);
+  for (const piece of text.match(PIECE) ?? []) {
+    const folded = IRREGULAR_TEXT.test(piece) ? foldCluster(piece) : piece.toLowerCase();
     if (folded !== '' && (folded !== ' ' || isSpaceKeptAfter(previous))) {
-      visit(folded, start, start + cluster.length);
+      visit(folded, piece, offset);
       previous = folded;
     }
-    start += cluster.length;
+    offset += piece.length;
   }
 }
 
@@ -84,7 +85,7 @@ export function foldText(text: string): string {
     return text.toLowerCase();
   }
   const pieces: string[] = [];
-  visitFoldedClusters(text, folded => pieces.push(folded));
+  visitFoldedPieces(text, folded => pieces.push(folded));
   return pieces.join('').trimEnd();
 }
 
@@ -99,17 +100,30 @@ export function unfoldRanges(text: string, foldedRanges: TextRange[]): TextRange
   if (foldedRanges.length === 0 || !IRREGULAR_TEXT.test(text)) {
     return foldedRanges;
   }
-  const starts: number[] = [];
-  const ends: number[] = [];
-  visitFoldedClusters(text, (folded, start, end) => {
-    for (let offset = 0; offset < folded.length; offset++) {
-      starts.push(start);
-      ends.push(end);
-    }
+  const pieces: string[] = [];
+  const offsets: number[] = [];
+  const foldedLengths: number[] = [];
+  visitFoldedPieces(text, (folded, piece, offset) => {
+    pieces.push(piece);
+    offsets.push(offset);
+    foldedLengths.push(folded.length);
   });
+  const foldedOffsets = getPartOffsets(foldedLengths);
+
+  function unfoldCharacter(foldedOffset: number): TextRange {
+    const index = findPartIndex(foldedOffsets, foldedOffset);
+    const piece = pieces[index] ?? '';
+    const offset = offsets[index] ?? 0;
+    if (IRREGULAR_TEXT.test(piece)) {
+      return { start: offset, end: offset + piece.length };
+    }
+    const start = offset + Math.min(foldedOffset - (foldedOffsets[index] ?? 0), piece.length - 1);
+    return { start, end: start + 1 };
+  }
+
   return foldedRanges.map(range => ({
-    start: starts[range.start] ?? text.length,
-    end: ends[range.end - 1] ?? text.length,
+    start: unfoldCharacter(range.start).start,
+    end: unfoldCharacter(range.end - 1).end,
   }));
 }
 

@@ -4,7 +4,7 @@ import type { NoteReader } from '../note-reader';
 import type { NoteFilter, SearchResult } from '../types';
 import { findRanges, foldText } from './fold-text';
 import { TITLE_SOURCE, TRANSCRIPT_SOURCE } from './search-queue';
-import { findSegmentIndex } from './segment-offsets';
+import { findPartIndex } from './part-offsets';
 import { loadSnippets, TRAILING_CONTEXT_LENGTH, type SnippetLocation } from './snippets';
 import { getSqlLength, updateSearchIndex } from './update-search-index';
 
@@ -63,13 +63,14 @@ async function findMatches(
   const snippetLength = getSqlLength(foldedQuery) + TRAILING_CONTEXT_LENGTH;
   const rows = await db.values<[string, string, string, number, number, number]>(sql`
     WITH matches AS MATERIALIZED (
-      SELECT id, instr(text, ${foldedQuery}) AS position FROM search_documents
-      WHERE note_id IN ${selectValues(noteIds)}
+      SELECT id, instr(text, ${foldedQuery}) AS position,
+        (octet_length(text) - octet_length(replace(text, ${foldedQuery}, '')))
+          / octet_length(${foldedQuery}) AS match_count
+      FROM search_documents WHERE note_id IN ${selectValues(noteIds)}
     )
     SELECT note_id, source, segment_offsets, position,
-      instr(substr(text, position + ${snippetLength}), ${foldedQuery}),
-      (octet_length(text) - octet_length(replace(text, ${foldedQuery}, '')))
-        / octet_length(${foldedQuery})
+      iif(match_count > 1, instr(substr(text, position + ${snippetLength}), ${foldedQuery}), 0),
+      match_count
     FROM matches CROSS JOIN search_documents USING (id)
     WHERE position > 0
     ORDER BY source != ${TRANSCRIPT_SOURCE}, source
@@ -88,8 +89,8 @@ async function findMatches(
     const firstOffset = position - 1;
     const nextOffsets = nextPosition > 0 ? [firstOffset + snippetLength + nextPosition - 1] : [];
     for (const offset of [firstOffset, ...nextOffsets]) {
-      const firstIndex = findSegmentIndex(segmentOffsets, offset);
-      const lastIndex = findSegmentIndex(segmentOffsets, offset + snippetLength);
+      const firstIndex = findPartIndex(segmentOffsets, offset);
+      const lastIndex = findPartIndex(segmentOffsets, offset + snippetLength);
       const isRepeat = matches.locations.some(location => location.firstIndex === firstIndex);
       if (!isRepeat && matches.locations.length < MAX_SNIPPETS_PER_NOTE) {
         matches.locations.push({ noteId, source, firstIndex, lastIndex });

@@ -3,7 +3,7 @@ import type { LocalDatabase, SqlDatabase } from '../local-database';
 import { notes, searchDocuments, searchQueue } from '../schema';
 import { foldSegmentText } from './fold-text';
 import { TITLE_SOURCE, TRANSCRIPT_SOURCE } from './search-queue';
-import { getSegmentOffsets } from './segment-offsets';
+import { getPartOffsets } from './part-offsets';
 
 /** Documents per transaction. Screens can read between transactions. */
 const BATCH_SIZE = 20;
@@ -66,7 +66,7 @@ async function indexDocument(db: SqlDatabase, document: QueuedDocument): Promise
       id: await allocateDocumentId(db, document.createdAtMs),
       noteId,
       source,
-      segmentOffsets: getSegmentOffsets(texts.map(getSqlLength)),
+      segmentOffsets: getPartOffsets(texts.map(getSqlLength)),
       text: texts.join(''),
     });
   }

@@ -2,7 +2,7 @@ import type { Note } from '@sayline/contracts';
 import { eq } from 'drizzle-orm';
 import type { SqlDatabase, Transaction } from '../local-database';
 import type { OutboxChange } from '../outbox-change';
-import { notes, noteTags, tags, type NoteRow } from '../schema';
+import { notes, noteTags, type NoteRow } from '../schema';
 import { queueSearchDocument, TITLE_SOURCE } from '../search/search-queue';
 import { listPendingChanges } from './outbox';
 
@@ -21,7 +21,7 @@ export async function updateNoteRow(
   tx.publish('notes', `note:${noteId}`);
 }
 
-function applyChange(note: Note, change: OutboxChange, resolveTagId: (id: string) => string): Note {
+function applyChange(note: Note, change: OutboxChange): Note {
   switch (change.type) {
     case 'updateNote':
       return {
@@ -39,7 +39,7 @@ function applyChange(note: Note, change: OutboxChange, resolveTagId: (id: string
     }
     case 'setNoteTag': {
       const { tagId } = change.params;
-      const others = note.tagIds.filter(id => resolveTagId(id) !== resolveTagId(tagId));
+      const others = note.tagIds.filter(id => id !== tagId);
       return { ...note, tagIds: change.body.isAttached ? [...others, tagId] : others };
     }
     default:
@@ -49,13 +49,7 @@ function applyChange(note: Note, change: OutboxChange, resolveTagId: (id: string
 
 async function applyPendingChanges(db: SqlDatabase, serverNote: Note): Promise<Note> {
   const changes = await listPendingChanges(db, serverNote.id);
-  const hasTagChange = changes.some(change => change.type === 'setNoteTag');
-  const tagRows = hasTagChange ? await db.select().from(tags) : [];
-  const resolvedIds = new Map(tagRows.map(tag => [tag.id, tag.resolvedId]));
-  const note = changes.reduce(
-    (current, change) => applyChange(current, change, id => resolvedIds.get(id) ?? id),
-    serverNote,
-  );
+  const note = changes.reduce(applyChange, serverNote);
   const bookmarks = [...note.bookmarks].sort((left, right) => left.positionMs - right.positionMs);
   return { ...note, bookmarks };
 }
@@ -106,7 +100,7 @@ function isProcessing(note: Note): boolean {
     note.status === 'queued' ||
     note.status === 'transcribing' ||
     note.retranscription?.status === 'pending' ||
-    (note.status === 'done' && note.remoteAudioKey === null)
+    (note.isAudioComplete && note.remoteAudioKey === null && note.status !== 'failed')
   );
 }
 
