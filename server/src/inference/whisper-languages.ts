@@ -8,6 +8,7 @@ const WHISPER_CODES = new Map([
 
 const CODES_BY_NAME = new Map([
   ...LANGUAGES.map(({ englishName, code }) => [englishName.toLowerCase(), code] as const),
+  ['maori', 'mi'],
   ['myanmar', 'my'],
   ['nynorsk', 'nn'],
   ['tagalog', 'fil'],

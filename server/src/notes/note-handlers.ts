@@ -3,6 +3,8 @@ import { listAnswers } from '../answers/answer-view';
 import { runTransaction } from '../database/database';
 import type { RouteHandlers } from '../http/route-handler';
 import { selectWinningEdits } from '../sync/field-edits';
+import { changeLanguage } from '../transcription/change-language';
+import { watchLiveTranscript } from '../transcription/live-transcription';
 import { listTranslations } from '../translations/translation-view';
 import { createNote } from './create-note';
 import { deleteNote } from './delete-note';
@@ -27,7 +29,11 @@ function buildTranscript(note: Note, segments: Segment[]): Transcript | null {
 export const noteHandlers: RouteHandlers<'createNote' | 'getNote' | 'updateNote' | 'deleteNote'> = {
   createNote,
 
-  async getNote(context, { user, note: { id, provisionalText } }) {
+  async getNote(context, { user, note: row }) {
+    const { id, provisionalText } = row;
+    if (row.ownerId === user.id) {
+      await watchLiveTranscript(context, row);
+    }
     const note = await getNoteForReader(context, user.id, id);
     const segments = await listSegments(context.database, id);
     return {
@@ -45,12 +51,15 @@ export const noteHandlers: RouteHandlers<'createNote' | 'getNote' | 'updateNote'
       body.languageRequested &&
       resolveTranscriptionLanguage(context.config, body.languageRequested);
     await runTransaction(context.database, async transaction => {
-      await lockNote(transaction, noteId);
-      const edits = await selectWinningEdits(
+      const note = await lockNote(transaction, noteId);
+      const { languageRequested, ...edits } = await selectWinningEdits(
         transaction,
         { userId: user.id, noteId, editedAt: body.editedAt },
         { title: body.title, mode: body.mode, languageRequested: language },
       );
+      if (languageRequested) {
+        await changeLanguage(context, transaction, note, languageRequested);
+      }
       // Also when every edit lost, so that its phone pulls the winning value again.
       await updateNote(transaction, noteId, {
         ...edits,

@@ -1,0 +1,206 @@
+import { buffer } from 'node:stream/consumers';
+import { AUTO_LANGUAGE } from '@sayline/contracts';
+import { and, eq, gte, isNotNull, isNull, ne, type SQL } from 'drizzle-orm';
+import { convertBytesToSamples } from '../audio/pcm';
+import { decodeRecordedAudio } from '../audio/recorded-audio';
+import type { ServerContext } from '../context';
+import type { Transaction } from '../database/database';
+import { users } from '../database/schema/accounts';
+import { notes, type NoteRow } from '../database/schema/notes';
+import {
+  transcriptionChunks,
+  transcriptionRuns,
+  type ChunkRow,
+  type RunRow,
+} from '../database/schema/transcription';
+import { ApiError } from '../http/api-error';
+import { enqueueJob, type Job } from '../jobs/job';
+import { updateNote } from '../notes/update-note';
+import { CHUNK_DURATION_MS, getChunkStartMs } from './chunk-layout';
+import { decideLanguage } from './decide-language';
+import { publishChunks } from './publish-chunks';
+import { recognizeAudioWithRetry } from './recognize-audio';
+import {
+  getRecognitionLanguage,
+  getRunKey,
+  hasRunFailed,
+  listRecognizedChunks,
+  updateRun,
+  withLockedRun,
+  type RunKey,
+} from './runs';
+import { stopRun } from './stop-run';
+
+interface ChunkKey extends RunKey {
+  chunkIndex: number;
+}
+
+export const recognizeChunkJob: Job<ChunkKey> = {
+  name: 'recognize_chunk',
+  pool: 'speech',
+  /** With the queue's backoff, these span about 85 s: enough for a model server to restart. */
+  maxAttempts: 5,
+
+  async run(context, key) {
+    const [row] = await context.database
+      .select({
+        chunk: transcriptionChunks,
+        run: transcriptionRuns,
+        status: notes.status,
+        vocabulary: users.vocabulary,
+      })
+      .from(transcriptionChunks)
+      .innerJoin(transcriptionRuns, eq(transcriptionRuns.id, transcriptionChunks.runId))
+      .innerJoin(notes, eq(notes.id, transcriptionRuns.noteId))
+      .innerJoin(users, eq(users.id, notes.ownerId))
+      .where(matchPendingChunk(key));
+    if (!row || hasRunFailed(row.run)) {
+      return;
+    }
+    if (row.status === 'queued') {
+      await withLockedRun(context, key, markTranscribing);
+    }
+
+    const result = await recognizeAudioWithRetry(context.speechRecognizer, {
+      samples: await loadSamples(context, key.noteId, row.chunk),
+      language: getRecognitionLanguage(row.run),
+      vocabulary: row.vocabulary,
+    });
+    await withLockedRun(context, key, async (transaction, note, run) => {
+      await transaction.update(transcriptionChunks).set(result).where(matchPendingChunk(key));
+      await advanceRun(context, transaction, note, run);
+    });
+  },
+
+  async handleExhaustion(context, key) {
+    await withLockedRun(context, key, async (transaction, note, run) => {
+      if (await transaction.$count(transcriptionChunks, matchPendingChunk(key))) {
+        const error = new ApiError(
+          'recognizer_unavailable',
+          'The speech recognizer is unavailable',
+        );
+        await stopRun(transaction, note, run, error);
+      }
+    });
+  },
+};
+
+/** Adds the next chunk to `run`, and returns the changed run. */
+export async function scheduleNextChunk(
+  transaction: Transaction,
+  run: RunRow,
+  samplesKey: string | null,
+): Promise<RunRow> {
+  const index = run.scheduledChunkCount;
+  await transaction.insert(transcriptionChunks).values({ runId: run.id, index, samplesKey });
+  await enqueueChunks(transaction, run, [{ index }]);
+  return updateRun(transaction, run, { scheduledChunkCount: index + 1 });
+}
+
+/** Clears the run's error, and enqueues the chunks that the error has left without a job. */
+export async function resumeRun(transaction: Transaction, run: RunRow): Promise<RunRow> {
+  if (run.errorCode === null) {
+    return run;
+  }
+  const pendingChunks = await transaction
+    .select({ index: transcriptionChunks.index })
+    .from(transcriptionChunks)
+    .where(and(eq(transcriptionChunks.runId, run.id), isNull(transcriptionChunks.words)));
+  await enqueueChunks(transaction, run, pendingChunks);
+  return updateRun(transaction, run, { errorCode: null });
+}
+
+/** Publishes what the stored results allow. Call it after every change to the run's chunks. */
+export async function advanceRun(
+  { speechRecognizer }: ServerContext,
+  transaction: Transaction,
+  note: NoteRow,
+  run: RunRow,
+): Promise<void> {
+  // A failed run has been refunded. Resuming it continues from the stored results.
+  if (hasRunFailed(run)) {
+    return;
+  }
+  const currentRun =
+    run.languageRequested === AUTO_LANGUAGE ? await unifyLanguage(transaction, run) : run;
+  await publishChunks(transaction, note, currentRun, speechRecognizer.modelVersion);
+}
+
+function matchPendingChunk({ runId, chunkIndex }: ChunkKey): SQL | undefined {
+  return and(
+    eq(transcriptionChunks.runId, runId),
+    eq(transcriptionChunks.index, chunkIndex),
+    isNull(transcriptionChunks.words),
+  );
+}
+
+/**
+ * The priority is the number of chunks that the reader is waiting for before this one. A short or
+ * live note therefore runs before all but the next few chunks of a long import.
+ */
+async function enqueueChunks(
+  transaction: Transaction,
+  run: RunRow,
+  chunks: { index: number }[],
+): Promise<void> {
+  for (const { index } of chunks) {
+    await enqueueJob(
+      transaction,
+      recognizeChunkJob,
+      { ...getRunKey(run), chunkIndex: index },
+      { priority: index - run.mergedChunkCount, jobKey: `chunk/${run.id}/${index}` },
+    );
+  }
+}
+
+async function markTranscribing(transaction: Transaction, note: NoteRow): Promise<void> {
+  if (note.status === 'queued') {
+    await updateNote(transaction, note.id, { status: 'transcribing' });
+  }
+}
+
+async function loadSamples(
+  context: ServerContext,
+  noteId: string,
+  { index, samplesKey }: ChunkRow,
+): Promise<Int16Array> {
+  return samplesKey === null
+    ? decodeRecordedAudio(context, noteId, getChunkStartMs(index), CHUNK_DURATION_MS)
+    : convertBytesToSamples(await buffer(await context.storage.readObject(samplesKey)));
+}
+
+/**
+ * Until the language is decided each chunk detects its own, so that none waits for another. This
+ * decides it when possible, and recognizes again the chunks that detected a different one.
+ */
+async function unifyLanguage(transaction: Transaction, previousRun: RunRow): Promise<RunRow> {
+  const run =
+    previousRun.languageDecided === null
+      ? await decideRunLanguage(transaction, previousRun)
+      : previousRun;
+  const language = getRecognitionLanguage(run);
+  if (language !== null) {
+    const mismatchedChunks = await transaction
+      .update(transcriptionChunks)
+      .set({ words: null, language: null })
+      .where(
+        and(
+          eq(transcriptionChunks.runId, run.id),
+          gte(transcriptionChunks.index, run.mergedChunkCount),
+          isNotNull(transcriptionChunks.words),
+          ne(transcriptionChunks.language, language),
+        ),
+      )
+      .returning({ index: transcriptionChunks.index });
+    await enqueueChunks(transaction, run, mismatchedChunks);
+  }
+  return run;
+}
+
+async function decideRunLanguage(transaction: Transaction, run: RunRow): Promise<RunRow> {
+  const chunks = await listRecognizedChunks(transaction, run, run.mergedChunkCount);
+  const isAudioFinished =
+    run.isFullyScheduled && run.mergedChunkCount + chunks.length === run.scheduledChunkCount;
+  const languageDecided = decideLanguage(chunks, isAudioFinished);
+  return languageDecided === null ? run : updateRun(transaction, run, { languageDecided });
+}

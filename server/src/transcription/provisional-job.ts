@@ -1,0 +1,111 @@
+import { and, eq, gte, isNull } from 'drizzle-orm';
+import { decodeRecordedAudio } from '../audio/recorded-audio';
+import type { ServerContext } from '../context';
+import type { Transaction } from '../database/database';
+import { users } from '../database/schema/accounts';
+import { notes } from '../database/schema/notes';
+import {
+  transcriptionChunks,
+  transcriptionRuns,
+  type RunRow,
+} from '../database/schema/transcription';
+import { enqueueJob, type Job } from '../jobs/job';
+import { CHUNK_DURATION_MS, countFullChunks, getChunkStartMs } from './chunk-layout';
+import { buildProvisionalText } from './provisional-text';
+import { recognizeAudio } from './recognize-audio';
+import {
+  getRecognitionLanguage,
+  getRunKey,
+  listRecognizedChunks,
+  updateRun,
+  withLockedRun,
+  type RunKey,
+} from './runs';
+import type { ChunkWords } from './transcript-assembly';
+
+/** The new audio that makes a job due. With a part every 2 s, one runs every 4 s. */
+const MIN_NEW_AUDIO_MS = 3500;
+const LOWEST_PRIORITY = 32_767;
+
+/** Recognizes the unfinished chunk of a recording. It is not retried: the next one replaces it. */
+export const recognizeProvisionalJob: Job<RunKey> = {
+  name: 'recognize_provisional',
+  pool: 'speech',
+  maxAttempts: 1,
+
+  async run(context, key) {
+    const provisionalChunk = await recognizeUnfinishedChunk(context, key);
+    await withLockedRun(context, key, async (transaction, note, previousRun) => {
+      const values = { provisionalChunk, hasProvisionalJob: false };
+      const run = await updateRun(transaction, previousRun, values);
+      if (!note.isAudioComplete) {
+        const chunks = await listRecognizedChunks(transaction, run, run.mergedChunkCount);
+        const provisionalText = buildProvisionalText(run, chunks);
+        await transaction.update(notes).set({ provisionalText }).where(eq(notes.id, note.id));
+      }
+    });
+  },
+
+  async handleExhaustion(context, key) {
+    await withLockedRun(context, key, (transaction, _note, run) =>
+      updateRun(transaction, run, { hasProvisionalJob: false }),
+    );
+  },
+};
+
+export function isProvisionalTextDue(run: RunRow, recordedMs: number): boolean {
+  return (
+    run.errorCode === null &&
+    !run.hasProvisionalJob &&
+    run.watchedUntil !== null &&
+    run.watchedUntil > new Date() &&
+    recordedMs >= run.provisionalEndMs + MIN_NEW_AUDIO_MS &&
+    countFullChunks(recordedMs) === run.scheduledChunkCount
+  );
+}
+
+/** Enqueues the job if it is due, and no earlier chunk would leave a gap before its text. */
+export async function requestProvisionalText(
+  transaction: Transaction,
+  run: RunRow,
+  recordedMs: number,
+): Promise<void> {
+  const isPendingChunk = and(
+    eq(transcriptionChunks.runId, run.id),
+    gte(transcriptionChunks.index, run.mergedChunkCount),
+    isNull(transcriptionChunks.words),
+  );
+  if (
+    isProvisionalTextDue(run, recordedMs) &&
+    (await transaction.$count(transcriptionChunks, isPendingChunk)) === 0
+  ) {
+    await updateRun(transaction, run, { hasProvisionalJob: true, provisionalEndMs: recordedMs });
+    const options = { priority: LOWEST_PRIORITY };
+    await enqueueJob(transaction, recognizeProvisionalJob, getRunKey(run), options);
+  }
+}
+
+async function recognizeUnfinishedChunk(
+  context: ServerContext,
+  { runId }: RunKey,
+): Promise<ChunkWords | null> {
+  const [row] = await context.database
+    .select({ run: transcriptionRuns, vocabulary: users.vocabulary })
+    .from(transcriptionRuns)
+    .innerJoin(notes, eq(notes.id, transcriptionRuns.noteId))
+    .innerJoin(users, eq(users.id, notes.ownerId))
+    .where(and(eq(transcriptionRuns.id, runId), eq(notes.isAudioComplete, false)));
+  if (!row) {
+    return null;
+  }
+  const { run, vocabulary } = row;
+  const index = countFullChunks(run.provisionalEndMs);
+  const startMs = getChunkStartMs(index);
+  const { words } = await recognizeAudio(context.speechRecognizer, {
+    samples: await decodeRecordedAudio(context, run.noteId, startMs, CHUNK_DURATION_MS),
+    language: getRecognitionLanguage(run),
+    vocabulary,
+    isRetry: false,
+  });
+  return { index, words };
+}
