@@ -4,6 +4,17 @@
 :root {
   --top-inset: 20px;
   --bottom-inset: 0px;
+  --system-bar-color: #111114;
+}
+
+:root.dark {
+  --system-bar-color: white;
+}
+
+@media (prefers-color-scheme: dark) {
+  :root {
+    --system-bar-color: white;
+  }
 }
 
 /* A phone with a notch and a home indicator. */
@@ -26,6 +37,7 @@ body,
 
 * {
   scrollbar-width: none;
+  text-rendering: geometricPrecision;
 }
 
 input,
@@ -44,7 +56,6 @@ body::before,
 body::after {
   position: fixed;
   z-index: 1;
-  mix-blend-mode: difference;
   pointer-events: none;
 }
 
@@ -52,7 +63,7 @@ body::before {
   content: '9:41';
   top: 0;
   left: calc(var(--top-inset) * 0.7);
-  color: white;
+  color: var(--system-bar-color);
   font: 600 calc(10px + var(--top-inset) / 10) / var(--top-inset) Inter;
 }
 
@@ -63,5 +74,5 @@ body::after {
   width: 134px;
   height: min(5px, var(--bottom-inset));
   border-radius: 3px;
-  background: white;
+  background: var(--system-bar-color);
 }

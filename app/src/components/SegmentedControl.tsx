@@ -7,7 +7,7 @@ interface SegmentedControlProps<Value extends string> {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   /** `tabs` switches between views; `radio` sets a value. */
   kind?: 'radio' | 'tabs';
 }

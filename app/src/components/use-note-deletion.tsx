@@ -2,10 +2,10 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UNDO_WINDOW_MS } from '../database/actions/note-actions';
 import type { LocalNote } from '../database/types';
-import { useErrorMessage } from '../i18n/use-error-message';
 import { useActions } from '../session/use-session';
 import { ConfirmDialog } from './ConfirmDialog';
 import { useToast } from './ToastProvider';
+import { useErrorToast } from './use-error-toast';
 
 interface DeletionRequest {
   note: Pick<LocalNote, 'id' | 'title'>;
@@ -23,17 +23,13 @@ export function useNoteDeletion(): NoteDeletion {
   const { t } = useTranslation(['notes', 'common']);
   const actions = useActions();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const [request, setRequest] = useState<DeletionRequest | null>(null);
 
   const requestDeletion = useCallback<NoteDeletion['requestDeletion']>(
     (note, onConfirmed) => setRequest({ note, onConfirmed }),
     [],
   );
-
-  function showError(error: unknown): void {
-    showToast({ message: getErrorMessage(error) });
-  }
 
   async function undoDeletion(noteId: string): Promise<void> {
     const isRestored = await actions.undoDeleteNote(noteId);
@@ -49,7 +45,10 @@ export function useNoteDeletion(): NoteDeletion {
     showToast({
       message: t('deletion.deleted'),
       durationMs: UNDO_WINDOW_MS,
-      action: { label: t('common:undo'), onPress: () => undoDeletion(note.id).catch(showError) },
+      action: {
+        label: t('common:undo'),
+        onPress: () => undoDeletion(note.id).catch(showErrorToast),
+      },
     });
   }
 
@@ -59,7 +58,7 @@ export function useNoteDeletion(): NoteDeletion {
       title={t('deletion.title')}
       message={t('deletion.message', { title: request.note.title })}
       confirmLabel={t('deletion.confirm')}
-      onConfirm={() => deleteNote(request).catch(showError)}
+      onConfirm={() => deleteNote(request).catch(showErrorToast)}
       onCancel={() => setRequest(null)}
     />
   );

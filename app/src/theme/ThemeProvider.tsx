@@ -8,7 +8,6 @@ import {
   type ReactNode,
 } from 'react';
 import { StatusBar, useColorScheme, View } from 'react-native';
-import { usePreferences } from '../session/use-session';
 import { THEME_COLORS, type ColorScheme, type ThemeColors } from './colors';
 
 export interface Theme {
@@ -24,8 +23,12 @@ function createColorVariables(colors: ThemeColors): ReturnType<typeof vars> {
   );
 }
 
-export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
-  const { appearance } = usePreferences();
+interface ThemeProviderProps {
+  appearance: ColorScheme | 'system';
+  children: ReactNode;
+}
+
+export function ThemeProvider({ appearance, children }: ThemeProviderProps): ReactElement {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = appearance === 'system' ? systemScheme : appearance;
   const theme = useMemo(() => ({ colorScheme, colors: THEME_COLORS[colorScheme] }), [colorScheme]);

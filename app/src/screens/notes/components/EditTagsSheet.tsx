@@ -11,8 +11,8 @@ import { RowGroup } from '../../../components/RowGroup';
 import { Sheet } from '../../../components/Sheet';
 import { TextPromptSheet } from '../../../components/TextPromptSheet';
 import { useToast } from '../../../components/ToastProvider';
+import { useErrorToast } from '../../../components/use-error-toast';
 import type { TagSummary } from '../../../database/types';
-import { useErrorMessage } from '../../../i18n/use-error-message';
 import { useActions } from '../../../session/use-session';
 
 interface EditTagsSheetProps {
@@ -25,18 +25,14 @@ export function EditTagsSheet({ isOpen, tags, onClose }: EditTagsSheetProps): Re
   const { t } = useTranslation('notes');
   const actions = useActions();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const [tagToRename, setTagToRename] = useState<TagSummary | null>(null);
   const [tagToDelete, setTagToDelete] = useState<TagSummary | null>(null);
 
   async function deleteTag(tagId: string): Promise<void> {
     setTagToDelete(null);
-    try {
-      await actions.deleteTag(tagId);
-      showToast({ message: t('tags.deleted') });
-    } catch (error) {
-      showToast({ message: getErrorMessage(error) });
-    }
+    await actions.deleteTag(tagId);
+    showToast({ message: t('tags.deleted') });
   }
 
   return (
@@ -93,7 +89,7 @@ export function EditTagsSheet({ isOpen, tags, onClose }: EditTagsSheetProps): Re
               : t('tags.deleteMessage', { count: tagToDelete.noteCount })
           }
           confirmLabel={t('tags.deleteConfirm')}
-          onConfirm={() => deleteTag(tagToDelete.id)}
+          onConfirm={() => deleteTag(tagToDelete.id).catch(showErrorToast)}
           onCancel={() => setTagToDelete(null)}
         />
       )}

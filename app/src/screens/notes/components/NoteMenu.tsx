@@ -6,10 +6,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '../../../components/ActionSheet';
 import { TextPromptSheet } from '../../../components/TextPromptSheet';
-import { useToast } from '../../../components/ToastProvider';
+import { useErrorToast } from '../../../components/use-error-toast';
 import { isNoteHeld } from '../../../database/local-note';
 import type { LocalNote } from '../../../database/types';
-import { useErrorMessage } from '../../../i18n/use-error-message';
 import { useActions } from '../../../session/use-session';
 
 interface NoteMenuProps {
@@ -22,8 +21,7 @@ interface NoteMenuProps {
 export function NoteMenu({ note, onClose, onDelete }: NoteMenuProps): ReactElement {
   const { t } = useTranslation(['notes', 'common']);
   const { retryNote, updateNote } = useActions();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const [noteToRename, setNoteToRename] = useState<LocalNote | null>(null);
 
   function listActions(menuNote: LocalNote): SheetAction[] {
@@ -31,8 +29,7 @@ export function NoteMenu({ note, onClose, onDelete }: NoteMenuProps): ReactEleme
     const retryAction = {
       label: t('menu.retry'),
       icon: RotateCw,
-      onPress: () =>
-        retryNote(menuNote.id).catch(error => showToast({ message: getErrorMessage(error) })),
+      onPress: () => retryNote(menuNote.id).catch(showErrorToast),
     };
     return [
       ...(canRetry ? [retryAction] : []),

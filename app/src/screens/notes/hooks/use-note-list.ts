@@ -47,8 +47,8 @@ export function useNoteList({ query, isSearching, selectedTagIds }: NoteFilter):
 
   const items = useMemo(
     () =>
-      isSearching
-        ? results && listSearchResults(results, hasMore)
+      isSearching && results
+        ? listSearchResults(results, hasMore)
         : notes && groupNotesByDay(notes),
     [isSearching, results, hasMore, notes],
   );
