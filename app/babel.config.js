@@ -1,6 +1,9 @@
 module.exports = {
   // nativewind/babel includes the worklets plugin that Reanimated needs.
   presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
-  // zod uses `export * as`, which the React Native preset does not transform.
-  plugins: ['@babel/plugin-transform-export-namespace-from'],
+  // Syntax that the React Native preset does not transform: zod uses the first, FormatJS the second.
+  plugins: [
+    '@babel/plugin-transform-export-namespace-from',
+    '@babel/plugin-transform-class-static-block',
+  ],
 };

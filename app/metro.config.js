@@ -11,4 +11,6 @@ module.exports = withNativeWind(config, {
   configPath: path.join(__dirname, 'tailwind.config.js'),
   // The default of 14 would render every rem-based size smaller than the design.
   inlineRem: 16,
+  // tsconfig.json already names NativeWind's types.
+  disableTypeScriptGeneration: true,
 });
