@@ -2,6 +2,7 @@ import './phone.css';
 import { App } from '@sayline/app/App';
 import { createRoot } from 'react-dom/client';
 import { createBrowserServices } from '../devices/browser/browser-services';
+import { preventClippedScrolling } from './prevent-clipped-scrolling';
 import { readPreviewSettings } from './preview-settings';
 import { createSharedScenario } from './shared-scenario';
 
@@ -13,6 +14,7 @@ if (settings.language) {
   services.languageTags = [settings.language];
 }
 document.documentElement.style.fontSize = `${settings.textScale * 100}%`;
+preventClippedScrolling();
 // End-to-end tests change the scenario through this property.
 Object.assign(window, { scenario });
 

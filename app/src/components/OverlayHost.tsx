@@ -74,6 +74,8 @@ export function Overlay({ isOpen, onDismiss, children }: OverlayProps): ReactEle
   return (
     <Portal hostName={HOST_NAME} name={id}>
       <View
+        // PortalHost renders its nodes as an array, without keys of its own.
+        key={id}
         aria-hidden={!isTopmost}
         collapsable={false}
         onAccessibilityEscape={onDismiss}

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { NoteListSkeleton } from '../../../components/NoteListSkeleton';
 import { Waveform } from '../../../components/Waveform';
 import { useNetworkState, useSyncStatus } from '../../../session/use-session';
-import { NoteListSkeleton } from './NoteListSkeleton';
 
 const ILLUSTRATION_PEAKS = [
   15, 70, 20, 200, 150, 255, 25, 250, 60, 255, 140, 120, 50, 25, 30, 95, 40, 180, 195, 205, 145, 25,

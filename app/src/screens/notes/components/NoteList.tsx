@@ -1,13 +1,12 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { useRefreshControl } from '../../../components/use-refresh-control';
 import type { LocalNote } from '../../../database/types';
 import { useFormatters } from '../../../i18n/use-formatters';
-import { useRefresh } from '../../../session/use-session';
-import { useTheme } from '../../../theme/ThemeProvider';
 import type { NoteFilter } from '../hooks/use-note-filter';
 import type { NoteListItem, NoteListState } from '../hooks/use-note-list';
 import { useToday } from '../hooks/use-today';
@@ -37,10 +36,8 @@ export function NoteList({
 }: NoteListProps): ReactElement {
   const { t } = useTranslation('notes');
   const { formatDay } = useFormatters();
-  const { colors } = useTheme();
   const today = useToday();
-  const refresh = useRefresh();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useRefreshControl();
   const listRef = useRef<FlashListRef<NoteListItem>>(null);
   const filterKey = [filter.query, ...filter.selectedTagIds].join('\n');
 
@@ -48,12 +45,6 @@ export function NoteList({
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filterKey]);
-
-  async function refreshNotes(): Promise<void> {
-    setIsRefreshing(true);
-    await refresh();
-    setIsRefreshing(false);
-  }
 
   function renderItem({ item }: { item: NoteListItem }): ReactElement {
     switch (item.type) {
@@ -73,15 +64,7 @@ export function NoteList({
   const scrollProps = {
     keyboardDismissMode: 'on-drag',
     keyboardShouldPersistTaps: 'handled',
-    refreshControl: (
-      <RefreshControl
-        refreshing={isRefreshing}
-        onRefresh={refreshNotes}
-        tintColor={colors['muted-foreground']}
-        colors={[colors.link]}
-        progressBackgroundColor={colors.card}
-      />
-    ),
+    refreshControl,
   } as const;
 
   if (!items?.length) {

@@ -65,6 +65,7 @@ export const SearchResultCard = memo(function SearchResultCardView({
           <View className="flex-1">
             <HighlightedText
               color="muted-foreground"
+              numberOfLines={3}
               language={snippet.language ?? getTranscriptLanguage(note)}
               text={snippet.text}
               ranges={snippet.ranges}

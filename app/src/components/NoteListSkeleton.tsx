@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card } from '../../../components/Card';
-import { Skeleton } from '../../../components/Skeleton';
+import { Card } from './Card';
+import { Skeleton } from './Skeleton';
 
 const TITLE_WIDTH_CLASS_NAMES = ['w-1/2', 'w-2/3', 'w-2/5'];
 
