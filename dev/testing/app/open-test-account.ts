@@ -1,3 +1,4 @@
+import type { RecordingFile } from '@sayline/app/src/database/actions/recording-actions';
 import type { LocalNote } from '@sayline/app/src/database/types';
 import { openAccountContext, type AccountContext } from '@sayline/app/src/session/account-context';
 import { pullChanges } from '@sayline/app/src/sync/pull-changes';
@@ -49,4 +50,32 @@ export async function openTestAccount({
     },
     getNote: noteId => context.database.read(db => context.noteReader.getNote(db, noteId)),
   };
+}
+
+/** Imports `bytes` as an MP3 file. Resolves to the id of the note. */
+export function importTestAudio(
+  { actions, fileStore }: AccountContext,
+  bytes: Uint8Array = Uint8Array.of(1, 2, 3),
+): Promise<string> {
+  return actions.importAudio({
+    title: 'Interview',
+    fileExtension: 'mp3',
+    languageRequested: 'auto',
+    copyTo: path => fileStore.append(path, bytes),
+  });
+}
+
+/** Creates a recording that holds `bytes` and is still running. */
+export async function startTestRecording(
+  { actions, fileStore }: AccountContext,
+  bytes: Uint8Array = Uint8Array.of(1, 2, 3),
+): Promise<RecordingFile> {
+  const file = await actions.createRecording({
+    title: 'Recording',
+    mode: 'quick',
+    languageRequested: 'auto',
+  });
+  await fileStore.append(file.audioPath, bytes);
+  await actions.reportRecordingProgress(file.noteId, { byteCount: bytes.length, durationSec: 2 });
+  return file;
 }

@@ -3,7 +3,7 @@ import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { initialSchema } from './0001-initial-schema';
 
 /** Migration N takes the database to `user_version` N. Append only; never edit a released one. */
-const MIGRATIONS: readonly (readonly string[])[] = [initialSchema];
+export const MIGRATIONS: readonly (readonly string[])[] = [initialSchema];
 
 export async function migrateDatabase(
   db: SqliteRemoteDatabase,

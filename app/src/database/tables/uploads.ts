@@ -1,4 +1,4 @@
-import { and, count, eq, isNotNull, not, or, sql, sum } from 'drizzle-orm';
+import { and, count, eq, inArray, isNotNull, not, sql, sum } from 'drizzle-orm';
 import type { SqlDatabase, Transaction } from '../local-database';
 import { notes, outbox } from '../schema';
 import type { StorageUsage, UnsyncedWork } from '../types';
@@ -10,14 +10,15 @@ export const isAudioRemovable = and(isNotNull(notes.localAudioPath), isAudioOnSe
 
 /** Queues the notes that were refused for lack of minutes again. */
 export async function resumeHeldNotes(tx: Transaction): Promise<void> {
-  const isHeldByPhone = sql`${notes.uploadErrorCode} IN
-    ('usage_limit_exceeded', 'untranscribed_audio_limit_exceeded')`;
-  const isHeldByServer = sql`${notes.serverNote} ->> 'errorCode' = 'usage_limit_exceeded'
-    AND ${notes.serverNote} ->> 'status' = 'draft' AND ${notes.serverNote} ->> 'isAudioComplete'`;
   const rows = await tx.db
     .update(notes)
     .set({ uploadState: 'waiting', uploadErrorCode: null })
-    .where(or(isHeldByPhone, isHeldByServer))
+    .where(
+      inArray(notes.uploadErrorCode, [
+        'usage_limit_exceeded',
+        'untranscribed_audio_limit_exceeded',
+      ]),
+    )
     .returning({ id: notes.id });
   for (const { id } of rows) {
     tx.publish('uploads', 'notes', `note:${id}`);

@@ -1,0 +1,55 @@
+import { buildAccount, buildNoteChanges } from '@sayline/dev/testing/app/fixtures';
+import { importTestAudio, openTestAccount } from '@sayline/dev/testing/app/open-test-account';
+import { getStorageUsage } from '../tables/uploads';
+
+async function openAudioLibrary() {
+  const context = await openTestAccount();
+  const servedId = await importTestAudio(context, new Uint8Array(100));
+  const unservedId = await importTestAudio(context, new Uint8Array(20));
+  await context.pull([
+    ...buildNoteChanges({ id: servedId }),
+    ...buildNoteChanges({ id: unservedId, remoteAudioKey: null }),
+  ]);
+  return { ...context, servedId, unservedId };
+}
+
+it('counts as removable only the audio that the server can serve', async () => {
+  const { database } = await openAudioLibrary();
+
+  expect(await database.read(getStorageUsage)).toEqual({
+    totalByteCount: 120,
+    removableByteCount: 100,
+  });
+});
+
+it('keeps the audio of a transcribed note that the server cannot serve yet', async () => {
+  const { actions, getNote, services, servedId, unservedId } = await openAudioLibrary();
+
+  await actions.removeUploadedAudio();
+
+  expect((await getNote(servedId)).localAudioPath).toBeNull();
+  expect(services.fileStore.listPaths()).toEqual([(await getNote(unservedId)).localAudioPath]);
+});
+
+it('keeps a pending setting on top of the pulled account', async () => {
+  const { actions, pull, store } = await openTestAccount();
+  await actions.updateSettings({ defaultMode: 'meeting' });
+
+  await pull([], buildAccount({ user: { defaultLanguage: 'de' } }));
+
+  expect(store.getState().account.user).toMatchObject({
+    defaultMode: 'meeting',
+    defaultLanguage: 'de',
+  });
+});
+
+it('lists each recent language once, newest first, without Auto', async () => {
+  const { actions, pull, store } = await openTestAccount();
+
+  for (const code of ['de', 'fr', 'auto', 'de']) {
+    await actions.addRecentLanguage(code);
+  }
+  await pull();
+
+  expect(store.getState().preferences.recentLanguages).toEqual(['de', 'fr']);
+});
