@@ -35,8 +35,9 @@ export function AiTab({ note, isOwner }: AiTabProps): ReactElement {
 
   const params = { noteId: note.id };
   const isDisabled = unavailableReason !== null || request.isPending;
-  const hasAnswers = answers !== undefined && answers.length > 0;
   const newestAnswerId = answers?.[0]?.id;
+  // Without answers, the empty state gives the reason.
+  const isReasonBannerShown = unavailableReason !== null && newestAnswerId !== undefined;
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: true });
@@ -105,14 +106,14 @@ export function AiTab({ note, isOwner }: AiTabProps): ReactElement {
           className="mx-4 mt-2"
         />
       )}
-      {hasAnswers && unavailableReason && (
+      {isReasonBannerShown && (
         <Banner
           tone="info"
           message={t(`unavailable.${unavailableReason}.message`)}
           className="mx-4 my-2"
         />
       )}
-      {isOwner && (
+      {isOwner && !isReasonBannerShown && (
         <QuestionComposer
           text={draft.text}
           onChangeText={draft.setText}

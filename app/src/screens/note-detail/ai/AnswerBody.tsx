@@ -7,6 +7,7 @@ import { Button } from '../../../components/Button';
 import { ErrorText } from '../../../components/ErrorText';
 import { Spinner } from '../../../components/Spinner';
 import { Text } from '../../../components/Text';
+import { useErrorToast } from '../../../components/use-error-toast';
 import { useErrorMessage } from '../../../i18n/use-error-message';
 import { useActions } from '../../../session/use-session';
 import { usePlayFrom } from '../hooks/use-play-from';
@@ -30,6 +31,7 @@ export function AnswerBody({
   const { t } = useTranslation(['ai', 'common']);
   const getErrorMessage = useErrorMessage();
   const actions = useActions();
+  const showError = useErrorToast();
   const playFrom = usePlayFrom(answer.noteId);
 
   function renderMarker(point: AnswerPoint, pointIndex: number): ReactElement | null {
@@ -38,7 +40,9 @@ export function AnswerBody({
         <ActionItemCheckbox
           point={point}
           isDisabled={!isOwner}
-          onChange={isChecked => actions.setAnswerPointChecked(answer.id, pointIndex, isChecked)}
+          onChange={isChecked =>
+            actions.setAnswerPointChecked(answer.id, pointIndex, isChecked).catch(showError)
+          }
         />
       );
     }
@@ -77,7 +81,7 @@ export function AnswerBody({
   }
   if (answer.points.length === 0) {
     return (
-      <Text variant="label" color="muted-foreground" className="py-[11px]">
+      <Text color="muted-foreground" className="py-3">
         {t(`noPoints.${answer.kind}`)}
       </Text>
     );

@@ -3,12 +3,11 @@ import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { IconButton } from '../../../components/IconButton';
-import { useToast } from '../../../components/ToastProvider';
-import { useServices } from '../../../services/ServicesProvider';
+import { useErrorToast } from '../../../components/use-error-toast';
 import { useActions } from '../../../session/use-session';
+import { useCopyText } from '../hooks/use-copy-text';
 import { formatAnswer } from './answer-text';
 
 interface AnswerButtonsProps {
@@ -21,29 +20,25 @@ interface AnswerButtonsProps {
 /** Copy, and for the note's owner, Delete with its confirmation. */
 export function AnswerButtons({ answer, heading, isOwner }: AnswerButtonsProps): ReactElement {
   const { t } = useTranslation(['ai', 'common']);
-  const { clipboard } = useServices();
   const actions = useActions();
-  const showToast = useToast();
+  const showError = useErrorToast();
+  const copyText = useCopyText();
+  // An id instead of a flag, because the list recycles this component for other answers.
   const [deletingAnswerId, setDeletingAnswerId] = useState<string | null>(null);
 
-  function copyAnswer(): void {
-    clipboard.copyText(formatAnswer(answer, heading));
-    showToast({ message: t('copied', { ns: 'common' }) });
-  }
-
-  async function deleteAnswer(): Promise<void> {
+  function deleteAnswer(): void {
     setDeletingAnswerId(null);
-    await actions.deleteAnswer(answer.id);
+    actions.deleteAnswer(answer.id).catch(showError);
   }
 
   return (
-    <View className="flex-row">
+    <>
       {answer.points.length > 0 && (
         <IconButton
           icon={Copy}
           label={t('copyAnswer', { name: heading })}
           color="muted-foreground"
-          onPress={copyAnswer}
+          onPress={() => copyText(formatAnswer(answer, heading))}
         />
       )}
       {isOwner && (
@@ -62,6 +57,6 @@ export function AnswerButtons({ answer, heading, isOwner }: AnswerButtonsProps):
         onConfirm={deleteAnswer}
         onCancel={() => setDeletingAnswerId(null)}
       />
-    </View>
+    </>
   );
 }

@@ -35,14 +35,14 @@ export function AnswerItem({ transcriptRevision, ...bodyProps }: AnswerItemProps
 
   if (answer.kind === 'question') {
     return (
-      <View className="px-4 pb-1">
-        <View className="max-w-[85%] self-end rounded-[18px] rounded-br-[4px] bg-primary px-3.5 py-2">
+      <View className="px-4 pb-3">
+        <View className="max-w-[85%] self-end rounded-[18px] rounded-br-[4px] bg-primary px-3.5 py-2.5">
           <AnswerText text={answer.prompt} color="on-primary" />
         </View>
-        <View className="mt-2.5 max-w-[90%] self-start rounded-[18px] rounded-bl-[4px] bg-card px-4 py-0.5">
-          {body}
+        <View className="-mr-3 mt-2.5 flex-row items-start">
+          <View className="shrink rounded-[18px] rounded-bl-[4px] bg-card px-4">{body}</View>
+          <View className={answer.points.length > 1 ? 'flex-col' : 'flex-row'}>{buttons}</View>
         </View>
-        {buttons}
       </View>
     );
   }
@@ -59,7 +59,7 @@ export function AnswerItem({ transcriptRevision, ...bodyProps }: AnswerItemProps
         >
           {heading}
         </Text>
-        {buttons}
+        <View className="flex-row">{buttons}</View>
       </View>
       {body}
     </View>

@@ -10,7 +10,7 @@ interface AnswerTextProps extends Pick<TextProps, 'color' | 'className'> {
 /** A question or a point, in the direction of its script. */
 export function AnswerText({ text, ...textProps }: AnswerTextProps): ReactElement {
   return (
-    <Text variant="label" style={isRightToLeft(text) && styles.rightToLeft} {...textProps}>
+    <Text style={isRightToLeft(text) && styles.rightToLeft} {...textProps}>
       {text}
     </Text>
   );

@@ -19,10 +19,7 @@ export function PointRow({ point, marker, onPlayFrom }: PointRowProps): ReactEle
     <View className={joinClassNames('items-start gap-3', rowClassName)}>
       {marker}
       <View
-        className={joinClassNames(
-          'shrink grow flex-wrap gap-x-1.5 gap-y-1 py-[11px]',
-          rowClassName,
-        )}
+        className={joinClassNames('shrink grow flex-wrap gap-x-1.5 gap-y-1 py-3', rowClassName)}
       >
         <AnswerText
           text={point.text}
@@ -30,7 +27,7 @@ export function PointRow({ point, marker, onPlayFrom }: PointRowProps): ReactEle
           className={joinClassNames('max-w-full', point.isChecked && 'line-through')}
         />
         {/* The negative margin fits the 44-point targets into one line of text. */}
-        <View className={joinClassNames('-my-[11px] max-w-full flex-wrap gap-x-1.5', rowClassName)}>
+        <View className={joinClassNames('-my-3 max-w-full flex-wrap gap-x-1.5', rowClassName)}>
           {point.citations.map(({ segmentIndex, startMs }) => (
             <TimeChip key={segmentIndex} positionMs={startMs} onPress={() => onPlayFrom(startMs)} />
           ))}

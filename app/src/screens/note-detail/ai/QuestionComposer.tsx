@@ -8,6 +8,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { joinClassNames } from '../../../components/class-names';
 import { ErrorText } from '../../../components/ErrorText';
 import { IconButton } from '../../../components/IconButton';
 import { Input } from '../../../components/Input';
@@ -48,16 +49,21 @@ export function QuestionComposer({
           </Text>
         </View>
       )}
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row items-end gap-2">
         <Input
           aria-label={t('question.label')}
           placeholder={t('question.label')}
           value={text}
           onChangeText={onChangeText}
           readOnly={isDisabled}
+          multiline
+          submitBehavior="blurAndSubmit"
           enterKeyHint="send"
           onSubmitEditing={canSend ? onSend : undefined}
-          className="flex-1 rounded-full bg-input-background px-4"
+          className={joinClassNames(
+            'max-h-28 flex-1 rounded-[22px] bg-input-background px-4 py-3',
+            isDisabled && 'opacity-40',
+          )}
         />
         <IconButton
           icon={ArrowUp}
