@@ -1,6 +1,8 @@
 import type { RouteOutput, routes } from '@sayline/contracts';
+import { usageEntries } from '@sayline/server/src/database/schema/usage';
 import { getNotePrefix } from '@sayline/server/src/notes/note-objects';
-import { getUsedSeconds } from '@sayline/server/src/usage/monthly-usage';
+import { sumEntrySeconds } from '@sayline/server/src/usage/monthly-usage';
+import { eq } from 'drizzle-orm';
 import { afterEach } from 'vitest';
 import { InterceptedRecognizer } from '../../models/speech/intercepted-recognizer';
 import { setUpTestServer } from './set-up-test-server';
@@ -45,7 +47,8 @@ export async function setUpTranscriptionTest(
       await server.runAllJobs();
       return readNote(user, noteId);
     },
-    getUsedSeconds: user => getUsedSeconds(server.context.database, user.id),
+    getUsedSeconds: user =>
+      sumEntrySeconds(server.context.database, eq(usageEntries.userId, user.id)),
     async listObjectNames(noteId) {
       const prefix = getNotePrefix(noteId);
       const keys = await server.context.storage.listKeys(prefix);

@@ -3,9 +3,9 @@ import { getMiddleMs, getWordKey, type Word } from './timed-words';
 
 /** How far apart two chunks may time one spoken word. */
 const MEASURED_TOLERANCE_MS = 400;
-const ESTIMATED_TOLERANCE_MS = 1200;
+const ESTIMATED_TOLERANCE_MS = 900;
 /** With estimated times, what one more equal or unequal pair of words is worth in time error. */
-const MATCH_BONUS_MS = 60;
+const MATCH_BONUS_MS = 300;
 const MISMATCH_PENALTY_MS = 600;
 /** A word that starts this close to the start of its chunk may be the end of a longer word. */
 const FRAGMENT_MARGIN_MS = 150;
@@ -59,7 +59,8 @@ function findAnchor(
   ).filter(pairs => pairs.some(isSameWord));
 
   const overlapMiddleMs = overlapStartMs + CHUNK_OVERLAP_MS / 2;
-  const matches = findMinimum(alignments, getAlignmentCost)?.filter(isSameWord) ?? [];
+  const alignment = findMinimum(alignments, pairs => getAlignmentCost(pairs, overlapStartMs));
+  const matches = alignment?.filter(isSameWord) ?? [];
   return findMinimum(matches, pair => Math.abs(getMiddleMs(pair.earlier) - overlapMiddleMs));
 }
 
@@ -76,25 +77,35 @@ function getTimeErrorMs({ earlier, later }: WordPair): number {
 }
 
 function isSameWord(pair: WordPair): boolean {
-  if (getWordKey(pair.earlier.text) !== getWordKey(pair.later.text)) {
-    return false;
-  }
-  if (isEstimated(pair)) {
-    return getTimeErrorMs(pair) <= ESTIMATED_TOLERANCE_MS;
-  }
-  return getTimeErrorMs(pair) <= MEASURED_TOLERANCE_MS;
+  const toleranceMs = isEstimated(pair) ? ESTIMATED_TOLERANCE_MS : MEASURED_TOLERANCE_MS;
+  return (
+    getTimeErrorMs(pair) <= toleranceMs &&
+    getWordKey(pair.earlier.text) === getWordKey(pair.later.text)
+  );
 }
 
 /** Measured times alone decide between the alignments of "no, no, no"; estimated ones cannot. */
-function getAlignmentCost(pairs: WordPair[]): number {
+function getAlignmentCost(pairs: WordPair[], overlapStartMs: number): number {
   const matches = pairs.filter(isSameWord);
-  const meanErrorMs = matches.reduce((sum, pair) => sum + getTimeErrorMs(pair), 0) / matches.length;
   if (!pairs.some(isEstimated)) {
-    return meanErrorMs;
+    return Math.min(
+      ...matches.map(
+        ({ earlier, later }) =>
+          Math.abs(earlier.startMs - later.startMs) + Math.abs(earlier.endMs - later.endMs),
+      ),
+    );
   }
-  // The first and last pairs may differ, because a chunk's edge cuts a word.
-  const mismatchCount = pairs.slice(1, -1).filter(pair => !isSameWord(pair)).length;
-  return meanErrorMs + mismatchCount * MISMATCH_PENALTY_MS - matches.length * MATCH_BONUS_MS;
+  const meanErrorMs = pairs.reduce((sum, pair) => sum + getTimeErrorMs(pair), 0) / pairs.length;
+  const mismatches = pairs.filter(pair => !isSameWord(pair) && !isCutByEdge(pair, overlapStartMs));
+  return meanErrorMs + mismatches.length * MISMATCH_PENALTY_MS - matches.length * MATCH_BONUS_MS;
+}
+
+/** Whether a chunk may have heard only a fragment of its word, and so may have misheard it. */
+function isCutByEdge({ earlier, later }: WordPair, overlapStartMs: number): boolean {
+  return (
+    later.startMs < overlapStartMs + FRAGMENT_MARGIN_MS ||
+    earlier.endMs > overlapStartMs + CHUNK_OVERLAP_MS - FRAGMENT_MARGIN_MS
+  );
 }
 
 /**

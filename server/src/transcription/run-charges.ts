@@ -1,14 +1,7 @@
-import { lockUser } from '../accounts/users';
 import type { Transaction } from '../database/database';
 import type { NoteRow } from '../database/schema/notes';
 import type { RunRow } from '../database/schema/transcription';
-import {
-  chargeUsage,
-  getChargedSeconds,
-  getRemainingSeconds,
-  refundUsage,
-  settleUsage,
-} from '../usage/usage-ledger';
+import { chargeUsage, getChargedSeconds, refundUsage, settleUsage } from '../usage/usage-ledger';
 import { CHUNK_DURATION_MS, CHUNK_STRIDE_MS } from './chunk-layout';
 
 // A run has one ledger entry per chunk that was scheduled while recording, and one for the rest.
@@ -45,7 +38,7 @@ export function chargeLiveChunk(
   });
 }
 
-/** Raises the run's charges to `durationMs`. Returns false, and changes nothing, over the limit. */
+/** Sets the run's charges to `durationMs`. Returns false, and changes nothing, over the limit. */
 export async function reserveDuration(
   transaction: Transaction,
   note: NoteRow,
@@ -55,20 +48,12 @@ export async function reserveDuration(
   if (run.chargeId === null) {
     return true;
   }
-  const chargeKey = getRemainderKey(run);
-  const seconds = await getRemainderSeconds(transaction, run, durationMs);
-  const addedSeconds = seconds - (await getChargedSeconds(transaction, note.id, chargeKey));
-  if (addedSeconds <= 0) {
-    return true;
-  }
-  await lockUser(transaction, note.ownerId);
-  if (addedSeconds > (await getRemainingSeconds(transaction, note.ownerId))) {
-    return false;
-  }
-  const charge = { userId: note.ownerId, noteId: note.id, chargeKey, seconds };
-  await chargeUsage(transaction, charge);
-  await settleUsage(transaction, charge);
-  return true;
+  return chargeUsage(transaction, {
+    userId: note.ownerId,
+    noteId: note.id,
+    chargeKey: getRemainderKey(run),
+    seconds: await getRemainderSeconds(transaction, run, durationMs),
+  });
 }
 
 /** Replaces the reservation with the decoded length. */

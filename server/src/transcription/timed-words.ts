@@ -4,6 +4,7 @@ import { hasUnspacedScript, splitWords } from './word-count';
 
 /** How far ahead, in letters, a recognizer's word may be found in the text of its segment. */
 const MAX_SKIPPED_LETTER_COUNT = 12;
+const WORD_BASE_WEIGHT = 4;
 
 /** A word as it appears in the transcript: `text` includes the space before it, if it has one. */
 export interface Word extends TimedText {
@@ -66,6 +67,11 @@ function alignLetters(letters: string, tokens: TimedText[]): (TimedText | undefi
   return letterTimes;
 }
 
+/** Even the shortest word takes a syllable, so duration grows more slowly than length. */
+function getDurationWeight(text: string): number {
+  return WORD_BASE_WEIGHT + text.length;
+}
+
 /** Divides the time between measured words among the words that lack one, by text length. */
 function interpolateMissingTimes(
   measuredWords: { text: string; startMs?: number; endMs?: number }[],
@@ -76,9 +82,10 @@ function interpolateMissingTimes(
 
   function appendUntimedWords(endMs: number): void {
     let startMs = words.at(-1)?.endMs ?? segment.startMs;
-    const msPerCharacter = Math.max(0, endMs - startMs) / untimedTexts.join('').length;
+    const totalWeight = untimedTexts.reduce((sum, text) => sum + getDurationWeight(text), 0);
+    const msPerWeight = Math.max(0, endMs - startMs) / totalWeight;
     for (const text of untimedTexts) {
-      const wordEndMs = startMs + text.length * msPerCharacter;
+      const wordEndMs = startMs + getDurationWeight(text) * msPerWeight;
       words.push({
         text,
         startMs: Math.round(startMs),

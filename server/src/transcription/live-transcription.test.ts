@@ -1,0 +1,284 @@
+import { getFullText, scanAdtsFrames } from '@sayline/contracts';
+import { encodeAudio } from '@sayline/dev/models/speech/encode-audio';
+import { generateToneSpeech } from '@sayline/dev/models/speech/tone-speech';
+import { setUpTranscriptionTest } from '@sayline/dev/testing/server/set-up-transcription-test';
+import { importAudio, uploadAudio } from '@sayline/dev/testing/server/upload-audio';
+import { describe, expect, test } from 'vitest';
+
+const { server, recognizer, readNote, readSettledNote, getUsedSeconds, listObjectNames } =
+  await setUpTranscriptionTest();
+
+const FRAME_DURATION_SEC = 0.064;
+/** A prime, so that parts end anywhere inside a frame or its header. */
+const PART_BYTE_COUNT = 30_011;
+
+const speech = generateToneSpeech({ durationSec: 100, language: 'es' });
+const audio = await encodeAudio(speech.samples, 'aac');
+
+async function startRecording({ account, fields, file = audio } = {}) {
+  const user = await server.signIn(account);
+  const noteId = await user.createNote({ source: 'recorded', ...fields });
+  const params = { noteId };
+  const { frames } = scanAdtsFrames(file);
+  let startOffset = 0;
+
+  async function uploadUntil(timeSec) {
+    const endOffset = frames[Math.ceil(timeSec / FRAME_DURATION_SEC)]?.byteOffset ?? file.length;
+    await uploadAudio(user, noteId, file, {
+      startOffset,
+      endOffset,
+      partByteCount: PART_BYTE_COUNT,
+    });
+    startOffset = endOffset;
+  }
+
+  return {
+    user,
+    noteId,
+    uploadUntil,
+    async recordUntil(timeSec) {
+      await uploadUntil(timeSec);
+      await server.runAllJobs();
+    },
+    poll: () => user.call('pollLiveTranscript', { params }),
+    setLanguage: languageRequested =>
+      user.call('updateNote', { params, body: { languageRequested } }),
+    async stop() {
+      await uploadUntil(Infinity);
+      return user.send('transcribeNote', { params, body: { byteCount: file.length } });
+    },
+    readSettled: () => readSettledNote(user, noteId),
+  };
+}
+
+function getTimedTexts(segments) {
+  return segments.map(({ text, startMs, endMs }) => ({ text, startMs, endMs }));
+}
+
+describe('while recording', () => {
+  test('each finished chunk is published and charged, and the note stays uploading', async () => {
+    const recording = await startRecording();
+
+    await recording.recordUntil(60);
+
+    const { note, segments } = await recording.readSettled();
+    expect(note).toMatchObject({ status: 'uploading', languageDetected: 'es' });
+    expect(speech.text.startsWith(getFullText(segments))).toBe(true);
+    expect(segments.at(-1).endMs).toBeGreaterThan(50_000);
+    expect(await getUsedSeconds(recording.user)).toBe(59);
+  });
+
+  test('provisional text continues the segments up to the newest audio, without a charge', async () => {
+    const recording = await startRecording();
+    await recording.recordUntil(41);
+
+    await recording.poll();
+    await server.runAllJobs();
+
+    const { recentSegments, provisionalText } = await recording.poll();
+    const spokenWords = speech.words.filter(word => word.endMs <= 41_000);
+    expect(`${getFullText(recentSegments)} ${provisionalText}`).toBe(
+      spokenWords
+        .map(word => word.text)
+        .join('')
+        .trim(),
+    );
+    expect(await getUsedSeconds(recording.user)).toBe(30);
+  });
+
+  test('no provisional text is produced when nobody reads it', async () => {
+    const recording = await startRecording();
+
+    await recording.recordUntil(20);
+
+    expect(recognizer.requests).toEqual([]);
+  });
+
+  test('at most one provisional job exists for a note', async () => {
+    const recording = await startRecording();
+    const release = recognizer.holdRequests();
+
+    for (const timeSec of [5, 10, 15, 20]) {
+      await recording.poll();
+      await recording.uploadUntil(timeSec);
+    }
+    release();
+    await server.runAllJobs();
+
+    expect(recognizer.requests).toHaveLength(1);
+  });
+
+  test('a recording that is never finished can be downloaded', async () => {
+    const { user, noteId, recordUntil } = await startRecording();
+    await recordUntil(Infinity);
+
+    const response = await user.send('downloadAudio', { params: { noteId } });
+
+    expect(response.headers.get('content-type')).toBe('audio/aac');
+    expect(response.bytes.equals(audio)).toBe(true);
+  });
+
+  test('discarding removes the audio from the server', async () => {
+    const { user, noteId, uploadUntil } = await startRecording();
+    await uploadUntil(60);
+
+    await user.call('deleteNote', { params: { noteId } });
+    await server.runAllJobs();
+
+    expect(await listObjectNames(noteId)).toEqual([]);
+  });
+
+  test('a recognizer outage stops only the live text, which catches up afterwards', async () => {
+    const recording = await startRecording();
+    recognizer.failRequests();
+    await recording.recordUntil(40);
+    const { errorCode } = await recording.poll();
+    recognizer.reset();
+
+    await recording.recordUntil(60);
+
+    const { note, segments } = await recording.readSettled();
+    expect([errorCode, note.status]).toEqual(['recognizer_unavailable', 'uploading']);
+    expect(segments.at(-1).endMs).toBeGreaterThan(50_000);
+    expect(await getUsedSeconds(recording.user)).toBe(59);
+  });
+});
+
+describe('after Stop', () => {
+  test('only the last chunk is left to recognize', async () => {
+    const recording = await startRecording();
+    await recording.recordUntil(Infinity);
+    recognizer.reset();
+
+    await recording.stop();
+
+    const { transcript, provisionalText } = await recording.readSettled();
+    expect(recognizer.requests).toHaveLength(1);
+    expect([transcript.fullText, provisionalText]).toEqual([speech.text, null]);
+    expect(await getUsedSeconds(recording.user)).toBe(100);
+    expect(await listObjectNames(recording.noteId)).toEqual(['audio.m4a']);
+  });
+
+  test.each([
+    ['16 kHz mono', []],
+    ['44.1 kHz stereo', ['-ar', '44100', '-ac', '2', '-b:a', '64k']],
+  ])('the result for %s equals that of importing the file', async (_name, encoderArguments) => {
+    const file = await encodeAudio(speech.samples, 'aac', encoderArguments);
+    const recording = await startRecording({ file });
+    const importedNoteId = await importAudio(recording.user, file);
+
+    await recording.stop();
+
+    const recorded = await recording.readSettled();
+    const imported = await readNote(recording.user, importedNoteId);
+    expect(recorded.transcript.fullText).toBe(speech.text);
+    expect(getTimedTexts(recorded.segments)).toEqual(getTimedTexts(imported.segments));
+  });
+
+  test('a recording that ends inside a frame is transcribed up to that frame', async () => {
+    const recording = await startRecording({ file: audio.subarray(0, -5) });
+
+    await recording.stop();
+
+    expect((await recording.readSettled()).transcript.fullText).toBe(speech.text);
+  });
+
+  test('a recording with foreign bytes between its frames keeps the speech on both sides', async () => {
+    const { byteOffset } = scanAdtsFrames(audio).frames[1000];
+    const pieces = [audio.subarray(0, byteOffset), Buffer.alloc(50), audio.subarray(byteOffset)];
+    const recording = await startRecording({ file: Buffer.concat(pieces) });
+
+    await recording.stop();
+
+    expect((await recording.readSettled()).transcript.fullText).toBe(speech.text);
+    expect(await getUsedSeconds(recording.user)).toBe(100);
+  });
+
+  test('a recording in another container is transcribed like an import', async () => {
+    const recording = await startRecording({ file: await encodeAudio(speech.samples, 'm4a') });
+
+    await recording.stop();
+
+    expect((await recording.readSettled()).transcript.fullText).toBe(speech.text);
+  });
+});
+
+describe('out of minutes', () => {
+  const account = { minutesUsedThisMonth: 29 };
+
+  test('the live text stops and says why, while the upload goes on', async () => {
+    const recording = await startRecording({ account });
+
+    await recording.recordUntil(Infinity);
+
+    expect((await recording.poll()).errorCode).toBe('usage_limit_exceeded');
+    expect((await recording.readSettled()).note.audioByteCount).toBe(audio.length);
+    expect(recognizer.requests).toHaveLength(2);
+  });
+
+  test('a user without any minutes is told before the first chunk', async () => {
+    const recording = await startRecording({ account: { minutesUsedThisMonth: 30 } });
+
+    expect((await recording.poll()).errorCode).toBe('usage_limit_exceeded');
+  });
+
+  test('Stop holds the note in draft', async () => {
+    const recording = await startRecording({ account });
+
+    const response = await recording.stop();
+
+    expect(response.status).toBe(402);
+    expect((await recording.readSettled()).note.status).toBe('draft');
+  });
+
+  test('an upgrade finishes the held note and charges no second twice', async () => {
+    const recording = await startRecording({ account });
+    await recording.stop();
+
+    await server.signIn({ email: recording.user.email, plan: 'solo' });
+
+    expect((await recording.readSettled()).transcript.fullText).toBe(speech.text);
+    expect(await getUsedSeconds(recording.user)).toBe(29 * 60 + 100);
+  });
+});
+
+describe('changing the language', () => {
+  const fields = { languageRequested: 'en' };
+
+  test('redoes the earlier chunks, the first time without a charge', async () => {
+    const recording = await startRecording({ fields });
+    await recording.recordUntil(60);
+
+    await recording.setLanguage('es');
+    await recording.stop();
+
+    const { note, transcript } = await recording.readSettled();
+    expect([transcript.fullText, note.transcriptRevision]).toEqual([speech.text, 1]);
+    expect(await getUsedSeconds(recording.user)).toBe(100);
+  });
+
+  test('a second time charges the redone chunks', async () => {
+    const recording = await startRecording({ fields });
+    await recording.recordUntil(60);
+    await recording.setLanguage('fr');
+
+    await recording.setLanguage('es');
+    await recording.stop();
+
+    expect((await recording.readSettled()).transcript.fullText).toBe(speech.text);
+    expect(await getUsedSeconds(recording.user)).toBe(159);
+  });
+
+  test('discards a result in the old language that arrives late', async () => {
+    const recording = await startRecording({ fields });
+    const release = recognizer.holdRequests(request => request.language === 'en');
+    await recording.stop();
+    await expect.poll(() => recognizer.requests.length, { timeout: 30_000 }).toBeGreaterThan(0);
+
+    await recording.setLanguage('es');
+    release();
+
+    expect((await recording.readSettled()).transcript.fullText).toBe(speech.text);
+    expect(await getUsedSeconds(recording.user)).toBe(100);
+  });
+});
