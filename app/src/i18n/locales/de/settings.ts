@@ -18,7 +18,7 @@ export const settingsMessages: typeof englishMessages = {
     quick: 'Schnell',
     quickDescription: 'Bis zu {{minutes, number}} Minuten',
     meeting: 'Meeting',
-    meetingDescription: 'Bis zu {{hours, number}} Stunden, der Bildschirm bleibt an',
+    meetingDescription: 'Bis zu {{hours, number}} Stunden, Display bleibt an',
   },
   vocabulary: {
     label: 'Wortschatz',

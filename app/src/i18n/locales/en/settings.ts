@@ -65,7 +65,7 @@ export const settingsMessages = {
     title: 'Delete your account?',
     message:
       'All your recordings, transcripts and links are deleted for good. This can’t be undone.',
-    team: 'Your team is closed. Its members keep their own notes.',
+    team: 'Your team closes too. Its members keep their own notes.',
     subscription: 'This doesn’t end a subscription: cancel it in your store account.',
   },
   version: 'Sayline {{version}}',

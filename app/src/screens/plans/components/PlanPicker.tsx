@@ -7,7 +7,7 @@ import {
 } from '@sayline/contracts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { SegmentedControl } from '../../../components/SegmentedControl';
@@ -17,10 +17,14 @@ import { getTeamOwnerName } from '../../team/team-roles';
 import type { PurchaseFlow } from '../hooks/use-purchase-flow';
 import { useStoreProducts } from '../hooks/use-store-products';
 import { PlanCard } from './PlanCard';
-import { PurchaseFooter } from './PurchaseFooter';
+import { PurchaseButton } from './PurchaseButton';
+import { PurchaseNotice } from './PurchaseNotice';
+import { RestoreSection } from './RestoreSection';
 import { UsageSummary } from './UsageSummary';
 
 const PAID_PLANS: PaidPlan[] = ['solo', 'teams'];
+/** Below this height, in points at normal text size, only the main button stays on screen. */
+const MIN_HEIGHT_FOR_FULL_FOOTER = 700;
 
 function getProductId(plan: PaidPlan, period: BillingPeriod): ProductId {
   return `sayline.${plan}.${period}ly`;
@@ -39,6 +43,9 @@ export function PlanPicker({ initialPlan, flow }: PlanPickerProps): ReactElement
   const [selectedPlan, setSelectedPlan] = useState<PaidPlan>(initialPlan ?? initialProduct.plan);
   const [period, setPeriod] = useState<BillingPeriod>(initialProduct.period);
   const selectedProductId = getProductId(selectedPlan, period);
+  const { height, fontScale } = useWindowDimensions();
+  const hasFullFooter = height / fontScale >= MIN_HEIGHT_FOR_FULL_FOOTER;
+  const restoreSection = <RestoreSection period={period} flow={flow} />;
 
   function findPrice(productId: ProductId): string | undefined {
     return products.find(product => product.productId === productId)?.displayPrice;
@@ -84,19 +91,24 @@ export function PlanPicker({ initialPlan, flow }: PlanPickerProps): ReactElement
             );
           })}
         </View>
+        {!hasFullFooter && restoreSection}
       </ScrollView>
-      {selectedPlan === 'teams' && team && team.ownerId !== user.id && (
-        <Banner
-          tone="warning"
-          message={t('leavesTeam', { name: getTeamOwnerName(team) })}
-          className="mx-4 mt-2"
+      <View className="px-4 py-2">
+        {selectedPlan === 'teams' && team && team.ownerId !== user.id && (
+          <Banner
+            tone="warning"
+            message={t('leavesTeam', { name: getTeamOwnerName(team) })}
+            className="mb-2"
+          />
+        )}
+        <PurchaseNotice status={flow.state.status} />
+        <PurchaseButton
+          productId={selectedProductId}
+          hasPrice={findPrice(selectedProductId) !== undefined}
+          flow={flow}
         />
-      )}
-      <PurchaseFooter
-        productId={selectedProductId}
-        hasPrice={findPrice(selectedProductId) !== undefined}
-        flow={flow}
-      />
+        {hasFullFooter && restoreSection}
+      </View>
     </>
   );
 }

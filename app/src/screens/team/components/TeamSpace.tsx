@@ -10,7 +10,7 @@ import { useRefreshControl } from '../../../components/use-refresh-control';
 import { useNotes } from '../../../database/hooks/use-notes';
 import type { LocalNote } from '../../../database/types';
 import { useAccount, useSyncStatus } from '../../../session/use-session';
-import { NoteListSkeleton } from '../../notes/components/NoteListSkeleton';
+import { NoteListSkeleton } from '../../../components/NoteListSkeleton';
 import { InvitationSheet } from './InvitationSheet';
 import { InviteButton } from './InviteButton';
 import { MemberList } from './MemberList';
