@@ -7,6 +7,7 @@ import {
   isPlaybackActive,
   PLAYBACK_SPEEDS,
   type Playback,
+  type PlaybackFailureReason,
   type PlayerState,
 } from './player-state';
 
@@ -20,13 +21,21 @@ export interface Track {
   durationMs: number;
   savedPositionMs: number;
   localPath: string | null;
-  canDownload: boolean;
+  /** The server's playable copy. `downloaded` means that `localPath` is that copy. */
+  serverCopy: 'missing' | 'available' | 'downloaded';
 }
 
 export interface AudioLibrary {
   /** Fetches the server's playable copy and resolves to its path. */
   downloadAudio(noteId: string, onProgress: (fraction: number) => void): Promise<string>;
   savePlaybackPosition(noteId: string, positionMs: number): Promise<void>;
+}
+
+function getUnplayableReason(track: Track | undefined): PlaybackFailureReason {
+  if (!track?.localPath) {
+    return 'audio_missing';
+  }
+  return track.serverCopy === 'downloaded' ? 'undecodable' : 'conversion_pending';
 }
 
 /** Plays one note at a time. `play` reports a failure through the `failed` state. */
@@ -63,24 +72,9 @@ export class Player {
 
   /** Plays from `positionMs`, or else from the note's remembered position. */
   async play(noteId: string, positionMs?: number): Promise<void> {
-    if (positionMs !== undefined) {
-      this.seek(noteId, positionMs);
-    }
-    if (isPlaybackActive(this.store.getState().playback, noteId)) {
-      return;
-    }
-    if (this.store.getState().isRecordingActive) {
-      this.setPlayback({ status: 'failed', noteId, reason: 'recording_active' });
-      return;
-    }
-    this.pause();
-    this.setPlayback({ status: 'starting', noteId });
-    const attemptId = this.attemptId;
-    try {
-      await this.startNote(noteId, attemptId);
-    } catch (error) {
-      this.setPlayback({ status: 'failed', noteId, reason: 'download_failed', error }, attemptId);
-    }
+    const seekPromise = positionMs === undefined ? undefined : this.seek(noteId, positionMs);
+    const isActive = isPlaybackActive(this.store.getState().playback, noteId);
+    await Promise.all([seekPromise, isActive ? undefined : this.start(noteId)]);
   }
 
   async pause(): Promise<void> {
@@ -140,7 +134,22 @@ export class Player {
     }
   }
 
-  private async startNote(noteId: string, attemptId: number): Promise<void> {
+  private async start(noteId: string): Promise<void> {
+    if (this.store.getState().isRecordingActive) {
+      this.setPlayback({ status: 'failed', noteId, reason: 'recording_active' });
+      return;
+    }
+    this.pause();
+    this.setPlayback({ status: 'starting', noteId });
+    const attemptId = this.attemptId;
+    try {
+      await this.startLocalOrDownloaded(noteId, attemptId);
+    } catch (error) {
+      this.setPlayback({ status: 'failed', noteId, reason: 'download_failed', error }, attemptId);
+    }
+  }
+
+  private async startLocalOrDownloaded(noteId: string, attemptId: number): Promise<void> {
     const track = this.tracks.get(noteId);
     if (track?.localPath && (await this.startFile(track, track.localPath, attemptId))) {
       return;
@@ -148,9 +157,8 @@ export class Player {
     if (attemptId !== this.attemptId) {
       return;
     }
-    if (!track?.canDownload) {
-      const reason = track?.localPath ? 'conversion_pending' : 'audio_missing';
-      this.setPlayback({ status: 'failed', noteId, reason });
+    if (track?.serverCopy !== 'available') {
+      this.setPlayback({ status: 'failed', noteId, reason: getUnplayableReason(track) });
       return;
     }
     this.setPlayback({ status: 'downloading', noteId, fraction: 0 });

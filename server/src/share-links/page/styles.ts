@@ -2,7 +2,7 @@
 export const PAGE_STYLES = `
 :root {
   --background: #f2f2f7; --card: #ffffff; --input-background: #e5e5ea; --border: #c7c7cc;
-  --foreground: #111114; --muted-foreground: #606066; --primary: #0a6cf0; --link: #0060db;
+  --foreground: #111114; --muted-foreground: #606066; --primary: #0a6cf0; --link: #005bd1;
   --selection: rgb(10 108 240 / 11%); --danger: #c42017;
 }
 @media screen and (prefers-color-scheme: dark) {
@@ -50,12 +50,13 @@ h1 { margin: 0 0.25rem; font-size: clamp(1.5rem, 5vw, 2.25rem); line-height: 1.2
 }
 .transcript .time { padding: 0.75rem 0.5rem; border-radius: 0.75rem; text-decoration: none; }
 a.time { color: var(--link); }
-a.time:hover { background: var(--selection); }
+.transcript a.time:hover { text-decoration: underline; }
 
 .player {
   position: sticky; bottom: 0; margin: 0 -1rem; border-radius: 1.75rem 1.75rem 0 0;
   padding: 0.875rem 1rem max(0.875rem, env(safe-area-inset-bottom));
-  background: var(--card); box-shadow: 0 0 1.5rem rgb(0 0 0 / 18%);
+  background: var(--card);
+  box-shadow: 0 0 0 1px var(--input-background), 0 0 1.5rem rgb(0 0 0 / 18%);
 }
 .player audio[controls] { display: block; width: 100%; }
 .player button { flex: none; padding: 0; border: 0; border-radius: 2rem; font: inherit; cursor: pointer; }

@@ -25,7 +25,7 @@ export const noteMessages: typeof englishMessages = {
     title: 'Tags',
     short: 'Tag',
     add: 'Tag hinzufügen',
-    edit: 'Tags bearbeiten: {{names}}',
+    edit: '{{names}}, Tags bearbeiten',
     name: 'Name des Tags',
     placeholder: 'Tag suchen oder erstellen',
     create: '„{{name}}“ erstellen',
@@ -66,7 +66,7 @@ export const noteMessages: typeof englishMessages = {
     follow: 'Wiedergabe folgen',
     playHint: 'Spielt ab hier ab',
     more: 'Mehr',
-    lineActions: 'Aktionen für diese Zeile',
+    lineActions: 'Mehr Aktionen für diese Zeile',
   },
   correction: {
     action: 'Korrigieren',
@@ -102,8 +102,7 @@ export const noteMessages: typeof englishMessages = {
         'Dieses Handy kann die Datei abspielen, sobald sie hochgeladen und umgewandelt ist.',
       offline: 'Das Audio ist noch nicht auf diesem Handy. Geh online, um es zu laden.',
       download_failed: 'Das Audio konnte nicht geladen werden. Tippe noch einmal auf Abspielen.',
-      undecodable:
-        'Dieses Handy kann das Audio nicht abspielen. Exportieren kannst du es trotzdem.',
+      undecodable: 'Das Audio ließ sich nicht abspielen. Versuche es erneut oder exportiere es.',
     },
   },
   status: {

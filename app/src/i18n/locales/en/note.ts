@@ -23,7 +23,7 @@ export const noteMessages = {
     title: 'Tags',
     short: 'Tag',
     add: 'Add tag',
-    edit: 'Edit tags: {{names}}',
+    edit: '{{names}}, edit tags',
     name: 'Tag name',
     placeholder: 'Find or create a tag',
     create: 'Create “{{name}}”',
@@ -64,7 +64,7 @@ export const noteMessages = {
     follow: 'Follow playback',
     playHint: 'Plays from here',
     more: 'More',
-    lineActions: 'Actions for this line',
+    lineActions: 'More actions for this line',
   },
   correction: {
     action: 'Correct',
@@ -99,7 +99,7 @@ export const noteMessages = {
       conversion_pending: 'This phone can play this file once it has been uploaded and converted.',
       offline: 'The audio isn’t on this phone yet. Go online to download it.',
       download_failed: 'The audio couldn’t be downloaded. Tap Play to try again.',
-      undecodable: 'This phone can’t play the audio. You can still export it.',
+      undecodable: 'This phone couldn’t play the audio. Try again, or export it.',
     },
   },
   status: {

@@ -52,7 +52,7 @@ export function NoteHeader({ note, onOpenSheet }: NoteHeaderProps): ReactElement
     );
   }
   return (
-    <View className="px-5">
+    <View className="px-5 pb-0.5">
       <Pressable
         role="button"
         aria-label={t('header.editTitle', { title: note.title })}

@@ -15,7 +15,10 @@ interface TagSummaryProps {
 /** The first tags on one line, and the number of the others. */
 export function TagSummary({ tags, onPress }: TagSummaryProps): ReactElement | null {
   const { t } = useTranslation('note');
-  const hiddenCount = tags.length - MAX_VISIBLE_TAG_COUNT;
+  const visibleTags = tags.slice(0, MAX_VISIBLE_TAG_COUNT);
+  const hiddenCount = tags.length - visibleTags.length;
+  const hiddenLabel = hiddenCount > 0 ? `+${hiddenCount}` : null;
+  const names = [...visibleTags.map(tag => tag.name), hiddenLabel].filter(Boolean).join(', ');
 
   if (tags.length === 0) {
     return null;
@@ -23,16 +26,16 @@ export function TagSummary({ tags, onPress }: TagSummaryProps): ReactElement | n
   return (
     <Pressable
       role="button"
-      aria-label={t('tags.edit', { names: tags.map(tag => tag.name).join(', ') })}
+      aria-label={t('tags.edit', { names })}
       onPress={onPress}
       className="min-h-11 min-w-11 shrink flex-row items-center gap-1.5 active:opacity-60"
     >
-      {tags.slice(0, MAX_VISIBLE_TAG_COUNT).map(tag => (
+      {visibleTags.map(tag => (
         <TagLabel key={tag.id} label={tag.name} />
       ))}
-      {hiddenCount > 0 && (
+      {hiddenLabel && (
         <Text variant="caption" weight="medium" color="muted-foreground">
-          +{hiddenCount}
+          {hiddenLabel}
         </Text>
       )}
     </Pressable>

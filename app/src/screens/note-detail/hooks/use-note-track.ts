@@ -1,12 +1,20 @@
 import { useEffect } from 'react';
+import type { Track } from '../../../audio/player/player';
 import { usePlayer } from '../../../audio/player/PlayerProvider';
 import type { LocalNote } from '../../../database/types';
+
+function getServerCopy(note: LocalNote): Track['serverCopy'] {
+  if (note.remoteAudioKey === null) {
+    return 'missing';
+  }
+  return note.localAudioPath && note.isAudioDownloaded ? 'downloaded' : 'available';
+}
 
 /** Keeps the note playable while it is open. Playback stops when it is closed or deleted. */
 export function useNoteTrack(note: LocalNote, initialPositionMs: number | undefined): void {
   const player = usePlayer();
   const { id: noteId, durationSec, playbackPositionMs, localAudioPath } = note;
-  const canDownload = note.remoteAudioKey !== null && !note.isAudioDownloaded;
+  const serverCopy = getServerCopy(note);
 
   useEffect(() => {
     player.setTrack({
@@ -14,9 +22,9 @@ export function useNoteTrack(note: LocalNote, initialPositionMs: number | undefi
       durationMs: durationSec * 1000,
       savedPositionMs: playbackPositionMs,
       localPath: localAudioPath,
-      canDownload,
+      serverCopy,
     });
-  }, [player, noteId, durationSec, playbackPositionMs, localAudioPath, canDownload]);
+  }, [player, noteId, durationSec, playbackPositionMs, localAudioPath, serverCopy]);
 
   useEffect(() => {
     if (initialPositionMs !== undefined) {

@@ -59,9 +59,14 @@ export function SkipButton({
       onPress={() => skip(direction)}
       className="h-11 w-11 items-center justify-center active:opacity-60"
     >
-      <Icon icon={direction === 'back' ? RotateCcw : RotateCw} size={28} />
+      <Icon icon={direction === 'back' ? RotateCcw : RotateCw} size={30} />
       <View className="absolute inset-0 items-center justify-center">
-        <Text variant="caption" weight="bold" maxFontSizeMultiplier={1} style={styles.skipSeconds}>
+        <Text
+          variant="caption"
+          weight="semibold"
+          maxFontSizeMultiplier={1}
+          style={styles.skipSeconds}
+        >
           {SKIP_SEC}
         </Text>
       </View>

@@ -15,6 +15,7 @@ import { RowGroup } from '../../../components/RowGroup';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/Sheet';
 import { useTranslations } from '../../../database/hooks/use-library';
+import type { TranslationSummary } from '../../../database/types';
 import { useErrorMessage } from '../../../i18n/use-error-message';
 import { useFormatters } from '../../../i18n/use-formatters';
 import { getExportRefusal, useExport, type ExportFormat } from '../hooks/use-export';
@@ -34,18 +35,21 @@ interface ExportSheetProps extends NoteSheetProps {
 
 export function ExportSheet({ isOpen, ...formProps }: ExportSheetProps): ReactElement {
   const { t } = useTranslation('export');
+  // Loaded while the sheet is closed, so that it opens at its final height.
+  const allTranslations = useTranslations(formProps.note.id) ?? [];
+  const translations = allTranslations.filter(({ segmentCount }) => segmentCount > 0);
   return (
     <Sheet isOpen={isOpen} onClose={formProps.onClose} title={t('title')}>
-      <ExportForm {...formProps} />
+      <ExportForm {...formProps} translations={translations} />
     </Sheet>
   );
 }
 
-function ExportForm({
-  note,
-  onClose,
-  onShareLink,
-}: Omit<ExportSheetProps, 'isOpen'>): ReactElement {
+interface ExportFormProps extends Omit<ExportSheetProps, 'isOpen'> {
+  translations: readonly TranslationSummary[];
+}
+
+function ExportForm({ note, translations, onClose, onShareLink }: ExportFormProps): ReactElement {
   const { t } = useTranslation('export');
   const { formatLanguageName } = useFormatters();
   const getErrorMessage = useErrorMessage();
@@ -53,9 +57,6 @@ function ExportForm({
   const [format, setFormat] = useState<ExportFormat>('txt');
   const [source, setSource] = useState(ORIGINAL_SOURCE);
 
-  const translations = (useTranslations(note.id) ?? []).filter(
-    ({ segmentCount }) => segmentCount > 0,
-  );
   const translation = translations.find(({ id }) => id === source);
   const refusal = getExportRefusal(note, format);
   const sourceOptions = [

@@ -10,6 +10,7 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
 import { useTags } from '../../../database/hooks/use-library';
+import type { TagSummary } from '../../../database/types';
 import { useErrorMessage } from '../../../i18n/use-error-message';
 import { useActions } from '../../../session/use-session';
 import type { NoteSheetProps } from './NoteSheets';
@@ -17,23 +18,27 @@ import { suggestTags } from './suggest-tags';
 
 export function TagSheet({ note, isOpen, onClose }: NoteSheetProps): ReactElement {
   const { t } = useTranslation('note');
+  const allTags = useTags() ?? [];
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('tags.title')}>
-      <TagForm note={note} onClose={onClose} />
+      <TagForm note={note} allTags={allTags} onClose={onClose} />
     </Sheet>
   );
 }
 
-function TagForm({ note, onClose }: Omit<NoteSheetProps, 'isOpen'>): ReactElement {
+interface TagFormProps extends Omit<NoteSheetProps, 'isOpen'> {
+  allTags: readonly TagSummary[];
+}
+
+function TagForm({ note, allTags, onClose }: TagFormProps): ReactElement {
   const { t } = useTranslation(['note', 'common']);
   const actions = useActions();
   const getErrorMessage = useErrorMessage();
-  const allTags = useTags();
   const [text, setText] = useState('');
   const [error, setError] = useState<string | null>(null);
   const name = normalizeText(text);
   const attachedIds = new Set(note.tags.map(tag => tag.id));
-  const { tags, isNewName } = suggestTags(allTags ?? [], attachedIds, name);
+  const { tags, isNewName } = suggestTags(allTags, attachedIds, name);
 
   function changeText(nextText: string): void {
     setText(nextText);
@@ -108,7 +113,7 @@ function TagForm({ note, onClose }: Omit<NoteSheetProps, 'isOpen'>): ReactElemen
             onPress={() => toggleTag(tag.id)}
           />
         ))}
-        {allTags?.length === 0 && !isNewName && (
+        {allTags.length === 0 && !isNewName && (
           <Text color="muted-foreground" className="shrink px-1">
             {t('tags.empty')}
           </Text>

@@ -85,7 +85,8 @@ export function TranscriptTab({
 
   const language = getTranscriptLanguage(note);
   const listProps = { noteId: note.id, rows: segments, language, bookmarksByRow, header, footer };
-  const canCorrect = note.isOwn && note.status === 'done';
+  // A pending transcript would discard the correction.
+  const canCorrect = note.isOwn && note.status === 'done' && phase !== 'retranscribing';
   return (
     <>
       {hasTimestamps ? (
