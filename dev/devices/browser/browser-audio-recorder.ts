@@ -21,10 +21,22 @@ async function openAdtsWriter(fileStore: FileStore, path: string): Promise<AdtsW
   await fileStore.append(path, new Uint8Array());
   let lastEncode = Promise.resolve();
   let lastAppend = Promise.resolve();
+  const unwrittenFrames: Uint8Array[] = [];
+
+  // One append takes all waiting frames, so a slow disk does not build up a backlog.
+  async function writeFrames(): Promise<void> {
+    if (unwrittenFrames.length > 0) {
+      await fileStore.append(
+        path,
+        Uint8Array.from(unwrittenFrames.splice(0).flatMap(frame => [...frame])),
+      );
+    }
+  }
 
   function appendFrame(frame: Uint8Array): void {
+    unwrittenFrames.push(frame.slice());
     // Like a phone's recorder, this one drops frames without an error when the disk is full.
-    lastAppend = fileStore.append(path, frame.slice()).catch(() => {});
+    lastAppend = lastAppend.then(writeFrames).catch(() => {});
   }
 
   const source = new AudioSampleSource({ codec: 'aac', bitrate: BIT_RATE });

@@ -17,5 +17,5 @@ export function getPeaks(levelsDb: readonly number[]): number[] {
 
 /** The height of a meter bar, from 0 to 1. The exponent separates speech from room noise. */
 export function getMeterFraction(levelDb: number): number {
-  return Math.min(1, Math.max(0, 1 - levelDb / METER_FLOOR_DB)) ** 1.5;
+  return Math.min(1, Math.max(0, 1 - levelDb / METER_FLOOR_DB)) ** 2;
 }

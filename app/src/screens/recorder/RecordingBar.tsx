@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Mic from 'lucide-react-native/icons/mic';
 import Pause from 'lucide-react-native/icons/pause';
 import Square from 'lucide-react-native/icons/square';
@@ -19,11 +19,12 @@ export function RecordingBar(): ReactElement | null {
   const navigation = useNavigation();
   const recorder = useRecorder();
   const phase = useRecorderState(state => state.phase);
+  const isFocused = useIsFocused();
 
   if (isActivePhase(phase)) {
     return <ActiveRecordingBar phase={phase} />;
   }
-  if (phase.status !== 'saved' || phase.reason === 'user') {
+  if (phase.status !== 'saved' || phase.reason === 'user' || !isFocused) {
     return null;
   }
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RecorderPhase } from '../../../audio/recorder/recorder-state';
@@ -18,7 +19,8 @@ const BADGES = {
 export function RecorderStatus(): ReactElement {
   const { t } = useTranslation('recorder');
   const { labelKey, tone } = BADGES[useRecorderState(state => state.phase.status)];
-  useAnnouncement(t(labelKey));
+  // The RecordingBar stays mounted under the Recorder, and only one of them may speak.
+  useAnnouncement(useIsFocused() ? t(labelKey) : null);
 
   return <StatusBadge label={t(labelKey)} tone={tone} />;
 }

@@ -40,7 +40,7 @@ export function TranscriptCard({ noteId }: { noteId: string | null }): ReactElem
           tone="warning"
           icon={NOTICE_ICONS[notice]}
           message={t(`transcript.notice.${notice}`)}
-          className="-mx-1"
+          className="-mx-1 mb-2"
         />
       )}
       {paragraphs.length === 0 && !notice && (
