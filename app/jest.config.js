@@ -32,6 +32,9 @@ module.exports = {
   transformIgnorePatterns: [`node_modules/(?!(${TRANSPILED_PACKAGES.join('|')})/)`],
   moduleNameMapper: {
     '\\.css$': '@sayline/dev/testing/app/empty-stylesheet.js',
+    // Metro loads this module from source; the compiled build hides its worklets from Babel.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     // Node resolves op-sqlite to its own Node build, which runs real SQL.
     '^@op-engineering/op-sqlite$': require.resolve('@op-engineering/op-sqlite'),
   },

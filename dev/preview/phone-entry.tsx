@@ -13,7 +13,7 @@ const services = await createBrowserServices({ apiBaseUrl: settings.api, scenari
 if (settings.language) {
   services.languageTags = [settings.language];
 }
-document.documentElement.style.fontSize = `${settings.textScale * 100}%`;
+document.documentElement.style.setProperty('--text-scale', String(settings.textScale));
 preventClippedScrolling();
 // End-to-end tests change the scenario through this property.
 Object.assign(window, { scenario });

@@ -4,6 +4,7 @@
 :root {
   --top-inset: 20px;
   --bottom-inset: 0px;
+  font-size: calc(100% * var(--text-scale));
   --system-bar-color: #111114;
 }
 
@@ -43,6 +44,32 @@ body,
 input,
 textarea {
   outline: none;
+}
+
+/* A multiline field grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
+/* react-native-web ignores maxFontSizeMultiplier, so these repeat the limits of the app's Text. */
+.text-timer {
+  zoom: min(1, 1.1 / var(--text-scale));
+}
+
+.text-tab {
+  zoom: min(1, 1.2 / var(--text-scale));
+}
+
+.text-display {
+  zoom: min(1, 1.3 / var(--text-scale));
+}
+
+.text-screen-title {
+  zoom: min(1, 1.4 / var(--text-scale));
+}
+
+.text-title {
+  zoom: min(1, 1.7 / var(--text-scale));
 }
 
 /* A page cannot set env(safe-area-inset-*), so this overrides the element that measures it. */

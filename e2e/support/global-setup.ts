@@ -1,13 +1,22 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { generateToneSpeech } from '@sayline/dev/models/speech/tone-speech';
+import { encodeWav } from '@sayline/server/src/audio/wav';
 import { build, preview } from 'vite';
-import { writeMicrophoneAudio } from './microphone-audio';
+import { MICROPHONE_AUDIO_PATH } from './microphone-audio';
 
 const VITE_CONFIG_PATH = fileURLToPath(
   new URL('../../dev/preview/vite.config.ts', import.meta.url),
 );
+
+/** Writes audio that the scripted recognizer reads as its English script. */
+async function writeMicrophoneAudio(): Promise<void> {
+  const { samples } = generateToneSpeech({ durationSec: 120 });
+  await mkdir(path.dirname(MICROPHONE_AUDIO_PATH), { recursive: true });
+  await writeFile(MICROPHONE_AUDIO_PATH, encodeWav(samples));
+}
 
 /**
  * Builds the preview and serves it on a free port, unless PREVIEW_URL names a running one.

@@ -67,7 +67,7 @@ export class Phone {
     await this.page.getByRole('tab', { name }).click();
   }
 
-  /** A card's accessible name is "<title>, <status>, <date>, <duration>, <tags>". */
+  /** A card's accessible name is "<title>, <excerpt>, <date and duration>, <tags>, <status>". */
   getNoteCard(title: string): Locator {
     return this.page.getByRole('button', { name: `${title}, ` });
   }

@@ -42,6 +42,7 @@ export function Chip({
 }: ChipProps): ReactElement {
   const { className, color } = VARIANTS[isSelected ? 'selected' : variant];
   const isSmall = size === 'small';
+  const hasNarrowPadding = isSmall || icon !== undefined;
 
   return (
     <Pressable
@@ -58,8 +59,9 @@ export function Chip({
     >
       <View
         className={joinClassNames(
-          'flex-row items-center justify-center rounded-full',
-          isSmall ? 'gap-1 px-2.5 py-1' : 'gap-1.5 px-3.5 py-2',
+          'flex-row items-center justify-center gap-1 rounded-full',
+          isSmall ? 'py-1' : 'py-2',
+          hasNarrowPadding ? 'px-2.5' : 'px-3.5',
           className,
         )}
       >

@@ -4,71 +4,56 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { LocalNote } from '../database/types';
 import { useErrorMessage } from '../i18n/use-error-message';
-import { useFormatters } from '../i18n/use-formatters';
 import { NoteCardFooter } from './NoteCardFooter';
 import { ProgressBar } from './ProgressBar';
 import { StatusBadge } from './StatusBadge';
 import { Text } from './Text';
+import { useNoteMetadata, type NoteMetadataOptions } from './use-note-metadata';
 import { useNoteStatus } from './use-note-status';
 
-interface NoteCardProps {
+interface NoteCardProps extends NoteMetadataOptions {
   note: LocalNote;
   onPress(): void;
   onLongPress?(): void;
-  /** `time` suits a list that is grouped by day. */
-  dateStyle?: 'time' | 'date';
-  ownerName?: string;
 }
 
 export function NoteCard({
   note,
   onPress,
   onLongPress,
-  dateStyle = 'date',
-  ownerName,
+  ...metadataOptions
 }: NoteCardProps): ReactElement {
   const { t } = useTranslation('notes');
-  const { formatDate, formatTime, formatSpokenDuration } = useFormatters();
   const getErrorMessage = useErrorMessage();
   const status = useNoteStatus(note);
+  const metadata = useNoteMetadata(note, metadataOptions);
 
-  const date = dateStyle === 'time' ? formatTime(note.createdAt) : formatDate(note.createdAt);
-  const details = ownerName ? [ownerName, date] : [date];
-  const accessibilityLabel = [
-    note.title,
-    status.label,
-    ...details,
-    ...(note.durationSec > 0 ? [formatSpokenDuration(note.durationSec * 1000)] : []),
-    ...note.tags.map(tag => tag.name),
-  ].join(', ');
-
-  function renderBody(): ReactElement | null {
+  function getBody(): { text: string; language?: string | null } | null {
     if (status.progress !== undefined) {
-      return (
-        <View aria-hidden className="py-1.5">
-          <ProgressBar fraction={status.progress} label={status.label} />
-        </View>
-      );
+      return null;
     }
     if (note.errorCode) {
-      return <Text color="muted-foreground">{getErrorMessage(note.errorCode)}</Text>;
+      return { text: getErrorMessage(note.errorCode) };
     }
     if (note.excerpt !== '') {
-      return (
-        <Text color="muted-foreground" numberOfLines={2} language={getTranscriptLanguage(note)}>
-          {note.excerpt}
-        </Text>
-      );
+      return { text: note.excerpt, language: getTranscriptLanguage(note) };
     }
-    return note.status === 'done' ? (
-      <Text color="muted-foreground">{t('card.noSpeech')}</Text>
-    ) : null;
+    return note.status === 'done' ? { text: t('card.noSpeech') } : null;
   }
+
+  const body = getBody();
+  const visibleTexts = [
+    note.title,
+    body?.text,
+    metadata.summary,
+    ...metadata.tagLabels,
+    status.label,
+  ];
 
   return (
     <Pressable
       role="button"
-      aria-label={accessibilityLabel}
+      aria-label={visibleTexts.filter(Boolean).join(', ')}
       accessibilityActions={onLongPress && [{ name: 'longpress', label: t('card.options') }]}
       onAccessibilityAction={onLongPress}
       onPress={() => onPress()}
@@ -78,8 +63,17 @@ export function NoteCard({
       <Text variant="headline" numberOfLines={2}>
         {note.title}
       </Text>
-      {renderBody()}
-      <NoteCardFooter note={note} details={details}>
+      {status.progress !== undefined && (
+        <View aria-hidden className="py-1.5">
+          <ProgressBar fraction={status.progress} label={status.label} />
+        </View>
+      )}
+      {body && (
+        <Text color="muted-foreground" numberOfLines={2} language={body.language}>
+          {body.text}
+        </Text>
+      )}
+      <NoteCardFooter metadata={metadata}>
         <StatusBadge label={status.label} tone={status.tone} />
       </NoteCardFooter>
     </Pressable>

@@ -60,14 +60,18 @@ export function Row({
     </>
   );
 
+  const isRadio = isChecked !== undefined;
+  // A radio button is named by its choice alone, with the description as a hint.
+  const accessibleTexts = isRadio ? [label, value] : [label, description, value];
+
   if (!onPress) {
     return <View className={ROW_CLASS_NAME}>{content}</View>;
   }
   return (
     <Pressable
-      role={isChecked === undefined ? 'button' : 'radio'}
-      aria-label={value === undefined ? label : `${label}, ${value}`}
-      accessibilityHint={description}
+      role={isRadio ? 'radio' : 'button'}
+      aria-label={accessibleTexts.filter(Boolean).join(', ')}
+      accessibilityHint={isRadio ? description : undefined}
       aria-checked={isChecked}
       disabled={isDisabled}
       onPress={() => onPress()}

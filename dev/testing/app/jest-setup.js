@@ -11,5 +11,10 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// No request leaves the process: each fails like a lost connection until a test scripts its route.
+beforeEach(() => {
+  require('./script-api-routes').scriptApiRoutes({});
+});
+
 // The first render of a screen loads its modules lazily, which takes seconds on a busy machine.
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });

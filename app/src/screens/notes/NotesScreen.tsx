@@ -38,6 +38,8 @@ export function NotesScreen(): ReactElement {
 
   const hasNoMatches = filter.isActive && list.items?.length === 0;
   const isLibraryEmpty = !filter.isActive && list.items?.length === 0;
+  const hasRecordButton =
+    !isLibraryEmpty && !hasNoMatches && !filter.isSearching && !isRecording && !isKeyboardVisible;
   useAnnouncement(hasNoMatches ? t('search.emptyTitle') : null);
 
   function openRecorder(): void {
@@ -66,7 +68,7 @@ export function NotesScreen(): ReactElement {
     <Screen>
       <ScreenHeader title={t('title')} action={!isLibraryEmpty && importButton} />
       {!isLibraryEmpty && (
-        <View className="gap-1.5">
+        <View className="gap-1.5 pb-1">
           <SearchField
             label={t('search.label')}
             value={filter.query}
@@ -85,9 +87,7 @@ export function NotesScreen(): ReactElement {
         onOpenMenu={setMenuNote}
         onDelete={requestDeletion}
       />
-      {!isLibraryEmpty && !isRecording && !isKeyboardVisible && (
-        <RecordButton onPress={openRecorder} />
-      )}
+      {hasRecordButton && <RecordButton onPress={openRecorder} />}
       <NoteMenu note={menuNote} onClose={() => setMenuNote(null)} onDelete={requestDeletion} />
       {deletionDialog}
     </Screen>

@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { NoteListSkeleton } from '../../../components/NoteListSkeleton';
 import { Waveform } from '../../../components/Waveform';
-import { useNetworkState, useSyncStatus } from '../../../session/use-session';
+import { useSyncStatus } from '../../../session/use-session';
 
 const ILLUSTRATION_PEAKS = [
   15, 70, 20, 200, 150, 255, 25, 250, 60, 255, 140, 120, 50, 25, 30, 95, 40, 180, 195, 205, 145, 25,
@@ -22,13 +21,8 @@ interface EmptyLibraryProps {
 /** Says "No notes yet" only after a sync has shown that the account has none. */
 export function EmptyLibrary({ onRecord, onImport }: EmptyLibraryProps): ReactElement {
   const { t } = useTranslation(['notes', 'common']);
-  const { hasSynced, isUnreachable } = useSyncStatus();
-  const { isOnline } = useNetworkState();
+  const state = useSyncStatus().hasSynced ? 'empty' : 'notLoaded';
 
-  if (!hasSynced && isOnline && !isUnreachable) {
-    return <NoteListSkeleton />;
-  }
-  const state = hasSynced ? 'empty' : 'notLoaded';
   return (
     <EmptyState
       illustration={

@@ -1,7 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import type { NoteFilter } from '../hooks/use-note-filter';
@@ -19,14 +18,12 @@ export function NoMatches({ filter }: { filter: NoteFilter }): ReactElement {
   }
 
   return (
-    <View className="grow pb-16">
-      <EmptyState icon={SearchX} title={t('search.emptyTitle')} message={getMessage()}>
-        <Button
-          label={filter.isSearching && tagCount > 0 ? t('search.searchAll') : t('search.showAll')}
-          variant="secondary"
-          onPress={tagCount > 0 ? filter.clearTags : () => filter.setQuery('')}
-        />
-      </EmptyState>
-    </View>
+    <EmptyState icon={SearchX} title={t('search.emptyTitle')} message={getMessage()}>
+      <Button
+        label={filter.isSearching && tagCount > 0 ? t('search.searchAll') : t('search.showAll')}
+        variant="secondary"
+        onPress={tagCount > 0 ? filter.clearTags : () => filter.setQuery('')}
+      />
+    </EmptyState>
   );
 }

@@ -7,6 +7,7 @@ import { HighlightedText } from '../../../components/HighlightedText';
 import { NoteCardFooter } from '../../../components/NoteCardFooter';
 import { Text } from '../../../components/Text';
 import { TimeChip } from '../../../components/TimeChip';
+import { useNoteMetadata } from '../../../components/use-note-metadata';
 import type { SearchResult, SearchSnippet } from '../../../database/types';
 import { useFormatters } from '../../../i18n/use-formatters';
 
@@ -20,9 +21,14 @@ export const SearchResultCard = memo(function SearchResultCardView({
   query,
 }: SearchResultCardProps): ReactElement {
   const { t } = useTranslation('notes');
-  const { formatDate, formatLanguageName } = useFormatters();
+  const { formatLanguageName } = useFormatters();
   const navigation = useNavigation();
-  const date = formatDate(note.createdAt);
+  const metadata = useNoteMetadata(note, { ownerName: note.isOwn ? undefined : note.ownerName });
+
+  function getSnippetLabel({ startMs, text, language }: SearchSnippet): string {
+    const label = `${formatTimestamp(startMs)} ${text}`;
+    return language === null ? label : `${label}, ${formatLanguageName(language)}`;
+  }
 
   function openNote(snippet: SearchSnippet | undefined): void {
     if (note.isRecording) {
@@ -57,7 +63,7 @@ export const SearchResultCard = memo(function SearchResultCardView({
         <Pressable
           key={index}
           role="button"
-          aria-label={`${formatTimestamp(snippet.startMs)} ${snippet.text}`}
+          aria-label={getSnippetLabel(snippet)}
           onPress={() => openNote(snippet)}
           className="min-h-11 flex-row gap-2.5 pb-2 active:opacity-60"
         >
@@ -78,7 +84,7 @@ export const SearchResultCard = memo(function SearchResultCardView({
           </View>
         </Pressable>
       ))}
-      <NoteCardFooter note={note} details={note.isOwn ? [date] : [note.ownerName, date]}>
+      <NoteCardFooter metadata={metadata}>
         <Text variant="caption" color="muted-foreground">
           {t('search.matchCount', { count: matchCount })}
         </Text>

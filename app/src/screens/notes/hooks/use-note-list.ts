@@ -2,6 +2,7 @@ import { isSameDay } from 'date-fns';
 import { useMemo } from 'react';
 import { useNotes, useNoteSearch } from '../../../database/hooks/use-notes';
 import type { LocalNote, SearchResult } from '../../../database/types';
+import { useNetworkState, useSyncStatus } from '../../../session/use-session';
 import type { NoteFilter } from './use-note-filter';
 import { useStatusAnnouncements } from './use-status-announcements';
 
@@ -13,7 +14,7 @@ export type NoteListItem = { key: string } & (
 );
 
 export interface NoteListState {
-  /** Undefined while the first page loads. */
+  /** Undefined while the first page loads, from the database or from the server. */
   items: NoteListItem[] | undefined;
   loadMore(): void;
 }
@@ -43,6 +44,8 @@ export function useNoteList({ query, isSearching, selectedTagIds }: NoteFilter):
   const { notes, loadMore: loadMoreNotes } = useNotes({ scope: 'own', tagIds: selectedTagIds });
   const search = useNoteSearch({ query, scope: 'all', tagIds: selectedTagIds });
   const { results, hasMore } = search;
+  const { hasSynced, isUnreachable } = useSyncStatus();
+  const { isOnline } = useNetworkState();
   useStatusAnnouncements(notes);
 
   const items = useMemo(
@@ -53,5 +56,10 @@ export function useNoteList({ query, isSearching, selectedTagIds }: NoteFilter):
     [isSearching, results, hasMore, notes],
   );
 
-  return { items, loadMore: isSearching ? search.loadMore : loadMoreNotes };
+  const isAwaitingFirstSync = items?.length === 0 && !hasSynced && isOnline && !isUnreachable;
+
+  return {
+    items: isAwaitingFirstSync ? undefined : items,
+    loadMore: isSearching ? search.loadMore : loadMoreNotes,
+  };
 }
