@@ -1,4 +1,6 @@
-import { streamFfmpeg, runFfmpeg, type FfmpegCommand } from './ffmpeg';
+import { readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { runFfmpeg, streamFfmpeg, type FfmpegCommand } from './ffmpeg';
 import {
   BYTES_PER_SAMPLE,
   convertBytesToSamples,
@@ -6,18 +8,23 @@ import {
   SAMPLE_RATE,
   SAMPLES_PER_MS,
 } from './pcm';
+import { withTemporaryDirectory } from './temporary-directory';
 
 const FILE_TIMEOUT_MS = 30 * 60_000;
-const FRAMES_TIMEOUT_MS = 30_000;
+const CLIPS_TIMEOUT_MS = 30_000;
 
 /** Stereo, because ffmpeg's own downmix cancels channels in opposite phase. */
 const CHANNEL_COUNT = 2;
 const BYTES_PER_MS = SAMPLES_PER_MS * CHANNEL_COUNT * BYTES_PER_SAMPLE;
-const OUTPUT_ARGUMENTS = [
-  ...['-map', '0:a:0', '-ac', String(CHANNEL_COUNT), '-ar', String(SAMPLE_RATE)],
-  // Skip damaged packets however many there are, and write in large blocks.
-  ...['-max_error_rate', '1', '-flush_packets', '0', '-f', 's16le', 'pipe:1'],
-];
+/** Damaged packets are skipped, however many there are. */
+const DECODER_ARGUMENTS = ['-max_error_rate', '1'];
+
+/** Whole ADTS frames, of which `durationMs` from `offsetMs` on are needed. */
+export interface AdtsClip {
+  frames: Uint8Array;
+  offsetMs: number;
+  durationMs: number;
+}
 
 export interface WindowOptions extends Pick<FfmpegCommand, 'signal' | 'isBackground'> {
   durationMs: number;
@@ -37,8 +44,8 @@ export async function* decodeFileWindows(
   let repeatedByteCount = 0;
 
   const command = {
-    input: filePath,
-    outputArguments: OUTPUT_ARGUMENTS,
+    inputPaths: [filePath],
+    outputArguments: [...DECODER_ARGUMENTS, ...buildOutputArguments(0, 'pipe:1')],
     timeoutMs: FILE_TIMEOUT_MS,
     ...options,
   };
@@ -59,17 +66,38 @@ export async function* decodeFileWindows(
   }
 }
 
-/** Decodes whole ADTS `frames`, and returns at most `durationMs` of mono from `startMs` on. */
-export async function decodeAdtsFrames(
-  frames: Uint8Array,
-  startMs: number,
-  durationMs: number,
-): Promise<Int16Array> {
-  const bytes = await runFfmpeg({
-    input: frames,
-    outputArguments: OUTPUT_ARGUMENTS,
-    timeoutMs: FRAMES_TIMEOUT_MS,
+/** Decodes each clip to mono with a decoder of its own. One process serves all: it is slow to start. */
+export function decodeAdtsClips(clips: AdtsClip[]): Promise<Int16Array[]> {
+  return withTemporaryDirectory(async directory => {
+    const tasks = clips.map((clip, index) => ({
+      ...clip,
+      inputPath: join(directory, `${index}.aac`),
+      outputPath: join(directory, `${index}.pcm`),
+    }));
+    await Promise.all(tasks.map(task => writeFile(task.inputPath, task.frames)));
+    await runFfmpeg({
+      inputPaths: tasks.map(task => task.inputPath),
+      inputFormat: 'aac',
+      outputArguments: [
+        ...DECODER_ARGUMENTS,
+        ...tasks.flatMap((task, index) => buildOutputArguments(index, task.outputPath)),
+      ],
+      timeoutMs: CLIPS_TIMEOUT_MS,
+    });
+
+    const results: Int16Array[] = [];
+    for (const { outputPath, offsetMs, durationMs } of tasks) {
+      const start = Math.round(offsetMs * SAMPLES_PER_MS) * CHANNEL_COUNT * BYTES_PER_SAMPLE;
+      const bytes = (await readFile(outputPath)).subarray(start, start + durationMs * BYTES_PER_MS);
+      results.push(mixToMono(convertBytesToSamples(bytes)));
+    }
+    return results;
   });
-  const start = Math.round(startMs * SAMPLES_PER_MS) * CHANNEL_COUNT * BYTES_PER_SAMPLE;
-  return mixToMono(convertBytesToSamples(bytes.subarray(start, start + durationMs * BYTES_PER_MS)));
+}
+
+function buildOutputArguments(inputIndex: number, output: string): string[] {
+  return [
+    ...['-map', `${inputIndex}:a:0`, '-ac', String(CHANNEL_COUNT), '-ar', String(SAMPLE_RATE)],
+    ...['-flush_packets', '0', '-f', 's16le', output],
+  ];
 }

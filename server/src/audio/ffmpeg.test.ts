@@ -1,11 +1,10 @@
-import { encodeAudio } from '@sayline/dev/models/speech/encode-audio';
 import { expect, test } from 'vitest';
 import { AudioError } from './audio-error';
 import { runFfmpeg } from './ffmpeg';
 
 const endlessCommand = {
-  input: await encodeAudio(new Int16Array(16_000), 'aac'),
-  outputArguments: ['-af', 'apad', '-f', 'null', '-'],
+  inputPaths: [],
+  outputArguments: ['-filter_complex', 'anullsrc', '-f', 'null', '-'],
 };
 
 test('a run that exceeds its timeout is killed, and the audio is not blamed', async () => {

@@ -16,8 +16,9 @@ const DAMAGE = /moov atom not found|error reading header|Error while decoding|En
 
 export interface FfmpegCommand {
   program?: 'ffmpeg' | 'ffprobe';
-  /** A path, whose format is identified by content, or whole ADTS frames. */
-  input: string | Uint8Array;
+  inputPaths: string[];
+  /** By default the content identifies the format. */
+  inputFormat?: 'aac';
   outputArguments: string[];
   timeoutMs: number;
   signal?: AbortSignal;
@@ -25,11 +26,12 @@ export interface FfmpegCommand {
   isBackground?: boolean;
 }
 
-function buildArguments({ input, outputArguments }: FfmpegCommand): string[] {
-  const inputArguments =
-    typeof input === 'string'
-      ? ['-protocol_whitelist', 'file', '-format_whitelist', FORMAT_WHITELIST, '-i', input]
-      : ['-f', 'aac', '-i', 'pipe:0'];
+function buildArguments({ inputPaths, inputFormat, outputArguments }: FfmpegCommand): string[] {
+  const inputArguments = inputPaths.flatMap(inputPath => [
+    ...['-protocol_whitelist', 'file', '-format_whitelist', FORMAT_WHITELIST],
+    ...(inputFormat ? ['-f', inputFormat] : []),
+    ...['-i', inputPath],
+  ]);
   return ['-v', 'error', ...inputArguments, ...outputArguments];
 }
 
@@ -38,8 +40,9 @@ function buildArguments({ input, outputArguments }: FfmpegCommand): string[] {
  * other error for a timeout or a failure of the machine, which a retry can overcome.
  */
 export async function* streamFfmpeg(command: FfmpegCommand): AsyncGenerator<Buffer> {
-  const { program = 'ffmpeg', input, timeoutMs, signal, isBackground } = command;
+  const { program = 'ffmpeg', timeoutMs, signal, isBackground } = command;
   const child = spawn(program, buildArguments(command), {
+    stdio: ['ignore', 'pipe', 'pipe'],
     timeout: timeoutMs,
     killSignal: 'SIGKILL',
     signal,
@@ -51,8 +54,6 @@ export async function* streamFfmpeg(command: FfmpegCommand): AsyncGenerator<Buff
   child.stderr.on('data', data => {
     stderr = (stderr + data).slice(-MAX_STDERR_LENGTH);
   });
-  // ffmpeg can exit before it has read its input; the exit code reports why.
-  child.stdin.on('error', () => {}).end(typeof input === 'string' ? undefined : input);
 
   try {
     if (isBackground && child.pid !== undefined) {

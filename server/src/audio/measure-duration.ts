@@ -10,7 +10,7 @@ const TIMEOUT_MS = 25_000;
  */
 export async function measureDurationMs(filePath: string): Promise<number> {
   const progress = await runFfmpeg({
-    input: filePath,
+    inputPaths: [filePath],
     outputArguments: ['-map', '0:a:0', '-c', 'copy', '-progress', 'pipe:1', '-f', 'null', '-'],
     timeoutMs: TIMEOUT_MS,
   });

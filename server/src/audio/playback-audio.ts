@@ -64,7 +64,7 @@ export async function createPlaybackAudio(source: PlaybackSource): Promise<Playb
 async function probeAudioStream(filePath: string): Promise<AudioStream> {
   const output = await runFfmpeg({
     program: 'ffprobe',
-    input: filePath,
+    inputPaths: [filePath],
     outputArguments: [
       ...['-select_streams', 'a:0', '-of', 'json'],
       ...['-show_entries', 'stream=codec_name,profile,channels,sample_rate'],
@@ -108,7 +108,7 @@ async function convertAudio(
     isBackground: source.durationMs > MAX_FOREGROUND_DURATION_MS,
   };
   await runFfmpeg({
-    input: source.filePath,
+    inputPaths: [source.filePath],
     outputArguments: [...STREAM_ARGUMENTS, ...outputArguments, '-y', filePath],
     timeoutMs: CONVERSION_TIMEOUT_MS,
     ...options,

@@ -12,7 +12,7 @@ import { updateNote } from '../notes/update-note';
 import { continueLiveTranscription } from '../transcription/live-transcription';
 import { assertDurationWithinLimit } from './audio-error';
 import { getPartsPrefix } from './audio-parts';
-import { getAdtsPositionAfter } from './recorded-audio';
+import { getAdtsPositionAfter } from './adts-audio';
 
 /** Per account, in all notes that are not `done`: ten imports of the largest size. */
 export const MAX_UNTRANSCRIBED_BYTE_COUNT = 10 * MAX_AUDIO_BYTE_COUNT;
@@ -110,7 +110,7 @@ async function recordPart(
   part: AudioPartRow,
 ): Promise<NoteRow> {
   await transaction.insert(audioParts).values(part);
-  if (part.adtsDurationMs) {
+  if (note.source === 'recorded' && part.adtsDurationMs) {
     await continueLiveTranscription(transaction, note, Math.floor(part.adtsDurationMs));
   }
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getRecordedDurationMs } from '../audio/recorded-audio';
+import { findAdtsDurationMs } from '../audio/adts-audio';
 import type { ServerContext } from '../context';
 import type { Transaction } from '../database/database';
 import type { NoteRow } from '../database/schema/notes';
@@ -43,8 +43,8 @@ export async function changeLanguage(
   });
   const note = await clearTranscript(transaction, previousNote);
 
-  if (note.status === 'uploading') {
-    const recordedMs = await getRecordedDurationMs(transaction, note.id);
+  if (note.status === 'uploading' && note.source === 'recorded') {
+    const recordedMs = await findAdtsDurationMs(transaction, note.id);
     await continueLiveTranscription(transaction, note, recordedMs ?? 0);
   } else if (note.status === 'queued' || note.status === 'transcribing') {
     await startTranscription(context, transaction, note);

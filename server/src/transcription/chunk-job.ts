@@ -2,7 +2,6 @@ import { buffer } from 'node:stream/consumers';
 import { AUTO_LANGUAGE } from '@sayline/contracts';
 import { and, eq, gte, isNotNull, isNull, ne, type SQL } from 'drizzle-orm';
 import { convertBytesToSamples } from '../audio/pcm';
-import { decodeRecordedAudio } from '../audio/recorded-audio';
 import type { ServerContext } from '../context';
 import type { Transaction } from '../database/database';
 import { users } from '../database/schema/accounts';
@@ -16,8 +15,8 @@ import {
 import { ApiError } from '../http/api-error';
 import { enqueueJob, type Job } from '../jobs/job';
 import { updateNote } from '../notes/update-note';
-import { CHUNK_DURATION_MS, getChunkStartMs } from './chunk-layout';
 import { decideLanguage } from './decide-language';
+import { decodeAdtsChunk } from './decode-chunks';
 import { publishChunks } from './publish-chunks';
 import { recognizeAudioWithRetry } from './recognize-audio';
 import {
@@ -165,7 +164,7 @@ async function loadSamples(
   { index, samplesKey }: ChunkRow,
 ): Promise<Int16Array> {
   return samplesKey === null
-    ? decodeRecordedAudio(context, noteId, getChunkStartMs(index), CHUNK_DURATION_MS)
+    ? decodeAdtsChunk(context, noteId, index)
     : convertBytesToSamples(await buffer(await context.storage.readObject(samplesKey)));
 }
 

@@ -1,5 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { scanAdtsFrames } from '@sayline/contracts';
 import { encodeAudio } from '@sayline/dev/models/speech/encode-audio';
 import { generateToneSpeech } from '@sayline/dev/models/speech/tone-speech';
 import { setUpTranscriptionTest } from '@sayline/dev/testing/server/set-up-transcription-test';
@@ -65,6 +66,18 @@ describe('audio that is transcribed', () => {
 
     expect(transcript.fullText).toBe(speech.text);
     expect(note.remoteAudioKey).not.toBeNull();
+  });
+
+  test('ADTS with a whole chunk of undecodable frames keeps the speech around it', async () => {
+    const pausedSpeech = generateToneSpeech({ durationSec: 70, pauses: [[26, 62]] });
+    const audio = await encodeAudio(pausedSpeech.samples, 'aac');
+    for (const { byteOffset, frameByteCount } of scanAdtsFrames(audio).frames.slice(440, 930)) {
+      audio.fill(0, byteOffset + 7, byteOffset + frameByteCount);
+    }
+
+    const { transcript } = await transcribe(audio);
+
+    expect(transcript.fullText).toBe(pausedSpeech.text);
   });
 
   test('silence is done without segments, and is not sent to the recognizer', async () => {

@@ -1,6 +1,4 @@
 import { assertDurationWithinLimit, AudioError } from '../audio/audio-error';
-import { withAudioFile } from '../audio/audio-parts';
-import { decodeFileWindows } from '../audio/decode-audio';
 import { convertSamplesToBytes, getDurationMs } from '../audio/pcm';
 import type { ServerContext } from '../context';
 import type { Transaction } from '../database/database';
@@ -10,7 +8,8 @@ import { ApiError } from '../http/api-error';
 import { enqueueJob, type Job } from '../jobs/job';
 import { updateNote } from '../notes/update-note';
 import { advanceRun, scheduleNextChunk } from './chunk-job';
-import { CHUNK_DURATION_MS, CHUNK_OVERLAP_MS, getChunkStartMs } from './chunk-layout';
+import { getChunkStartMs } from './chunk-layout';
+import { withDecodedChunks } from './decode-chunks';
 import { reserveDuration, settleDuration } from './run-charges';
 import {
   deleteRunObjectsJob,
@@ -40,8 +39,8 @@ export const decodeAudioJob: Job<RunKey> = {
     }));
     try {
       if (state && isDecodingNeeded(state.run)) {
-        await withAudioFile(context, state.note, filePath =>
-          decodeChunks(context, state.run, filePath, signal),
+        await withDecodedChunks(context, state.note, signal, chunks =>
+          scheduleChunks(context, state.run, chunks),
         );
       }
     } catch (error) {
@@ -88,17 +87,15 @@ function isDecodingNeeded(run: RunRow): boolean {
   return !run.isFullyScheduled && run.errorCode === null;
 }
 
-async function decodeChunks(
+async function scheduleChunks(
   context: ServerContext,
   initialRun: RunRow,
-  filePath: string,
-  signal: AbortSignal,
+  chunks: AsyncIterable<Int16Array>,
 ): Promise<void> {
   const key = getRunKey(initialRun);
-  const options = { durationMs: CHUNK_DURATION_MS, overlapMs: CHUNK_OVERLAP_MS, signal };
   let chunkIndex = 0;
   let decodedMs = 0;
-  for await (const samples of decodeFileWindows(filePath, options)) {
+  for await (const samples of chunks) {
     decodedMs = getChunkStartMs(chunkIndex) + getDurationMs(samples);
     assertDurationWithinLimit(decodedMs);
     const isScheduled =

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { getFullText, scanAdtsFrames } from '@sayline/contracts';
 import { encodeAudio } from '@sayline/dev/models/speech/encode-audio';
 import { generateToneSpeech } from '@sayline/dev/models/speech/tone-speech';
@@ -173,6 +174,20 @@ describe('after Stop', () => {
     const imported = await readNote(recording.user, importedNoteId);
     expect(recorded.transcript.fullText).toBe(speech.text);
     expect(getTimedTexts(recorded.segments)).toEqual(getTimedTexts(imported.segments));
+  });
+
+  test('the recognizer gets the same samples as for an import, also where AAC substitutes noise', async () => {
+    const noise = speech.samples.map((_, index) => 3000 * Math.sin(index ** 2));
+    const file = await encodeAudio(noise, 'aac', ['-b:a', '16k']);
+    const recording = await startRecording({ file });
+    await recording.stop();
+    await server.runAllJobs();
+
+    await importAudio(recording.user, file);
+    await server.runAllJobs();
+
+    const hashes = recognizer.requests.map(({ samples }) => hash('sha256', samples));
+    expect(hashes.slice(4).sort()).toEqual(hashes.slice(0, 4).sort());
   });
 
   test('a recording that ends inside a frame is transcribed up to that frame', async () => {

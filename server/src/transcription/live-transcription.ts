@@ -1,4 +1,4 @@
-import { getRecordedDurationMs } from '../audio/recorded-audio';
+import { findAdtsDurationMs } from '../audio/adts-audio';
 import type { ServerContext } from '../context';
 import { runTransaction, type Transaction } from '../database/database';
 import type { NoteRow } from '../database/schema/notes';
@@ -79,7 +79,7 @@ export async function watchLiveTranscript(
       watchedUntil: new Date(Date.now() + WATCH_DURATION_MS),
       errorCode: previousRun.errorCode ?? (hasMinutes ? null : 'usage_limit_exceeded'),
     });
-    const recordedMs = await getRecordedDurationMs(transaction, note.id);
+    const recordedMs = await findAdtsDurationMs(transaction, note.id);
     await requestProvisionalText(transaction, run, recordedMs ?? 0);
     return run;
   });

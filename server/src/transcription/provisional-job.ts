@@ -1,5 +1,4 @@
 import { and, eq, gte, isNull } from 'drizzle-orm';
-import { decodeRecordedAudio } from '../audio/recorded-audio';
 import type { ServerContext } from '../context';
 import type { Transaction } from '../database/database';
 import { users } from '../database/schema/accounts';
@@ -10,7 +9,8 @@ import {
   type RunRow,
 } from '../database/schema/transcription';
 import { enqueueJob, type Job } from '../jobs/job';
-import { CHUNK_DURATION_MS, countFullChunks, getChunkStartMs } from './chunk-layout';
+import { countFullChunks } from './chunk-layout';
+import { decodeAdtsChunk } from './decode-chunks';
 import { buildProvisionalText } from './provisional-text';
 import { recognizeAudio } from './recognize-audio';
 import {
@@ -100,9 +100,8 @@ async function recognizeUnfinishedChunk(
   }
   const { run, vocabulary } = row;
   const index = countFullChunks(run.provisionalEndMs);
-  const startMs = getChunkStartMs(index);
   const { words } = await recognizeAudio(context.speechRecognizer, {
-    samples: await decodeRecordedAudio(context, run.noteId, startMs, CHUNK_DURATION_MS),
+    samples: await decodeAdtsChunk(context, run.noteId, index),
     language: getRecognitionLanguage(run),
     vocabulary,
     isRetry: false,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getRecordedDurationMs } from '../audio/recorded-audio';
+import { findAdtsDurationMs } from '../audio/adts-audio';
 import type { ServerContext } from '../context';
 import type { Transaction } from '../database/database';
 import type { NoteRow } from '../database/schema/notes';
@@ -37,7 +37,7 @@ export async function startTranscription(
   }
 
   let run = await resumeRun(transaction, previousRun);
-  if ((await getRecordedDurationMs(transaction, note.id)) !== null) {
+  if (note.source === 'recorded' && (await findAdtsDurationMs(transaction, note.id)) !== null) {
     while (run.scheduledChunkCount < countChunks(note.durationMs)) {
       run = await scheduleNextChunk(transaction, run, null);
     }

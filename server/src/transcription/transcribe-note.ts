@@ -3,7 +3,7 @@ import { AudioError } from '../audio/audio-error';
 import { withAudioFile } from '../audio/audio-parts';
 import { joinAudioJob } from '../audio/join-audio-job';
 import { measureDurationMs } from '../audio/measure-duration';
-import { getRecordedDurationMs } from '../audio/recorded-audio';
+import { findAdtsDurationMs } from '../audio/adts-audio';
 import type { ServerContext } from '../context';
 import { runTransaction, type Transaction } from '../database/database';
 import { notes, type NoteRow } from '../database/schema/notes';
@@ -65,7 +65,7 @@ async function measureAudio(context: ServerContext, note: NoteRow): Promise<numb
   }
   try {
     return (
-      (await getRecordedDurationMs(context.database, note.id)) ??
+      (await findAdtsDurationMs(context.database, note.id)) ??
       (await withAudioFile(context, note, measureDurationMs))
     );
   } catch (error) {

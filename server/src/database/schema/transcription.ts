@@ -27,7 +27,7 @@ export const audioParts = pgTable(
     objectKey: text().notNull(),
     /**
      * The length and duration of the whole ADTS frames from the start of the file to the end of
-     * this part. Null for an import, and from the first byte that is not ADTS.
+     * this part. Null from the first byte that is not ADTS.
      */
     adtsByteCount: integer(),
     adtsDurationMs: doublePrecision(),

@@ -7,7 +7,7 @@ import type { NoteRow } from '../database/schema/notes';
 import { audioParts, type AudioPartRow } from '../database/schema/transcription';
 import { ignoreAudioError } from './audio-error';
 import { findLastPart, readUploadedBytes } from './audio-parts';
-import { decodeAdtsFrames } from './decode-audio';
+import { decodeAdtsClips, type AdtsClip } from './decode-audio';
 
 /** An AAC frame overlaps the one before it, so decoding starts this much before the requested time. */
 const PREROLL_MS = 300;
@@ -23,9 +23,6 @@ export async function getAdtsPositionAfter(
   note: NoteRow,
   bytes: Uint8Array,
 ): Promise<AdtsPosition> {
-  if (note.source !== 'recorded') {
-    return NOT_ADTS;
-  }
   const { adtsByteCount, adtsDurationMs } =
     (await findLastPart(context.database, note.id)) ?? FILE_START;
   if (adtsByteCount === null || adtsDurationMs === null) {
@@ -45,8 +42,8 @@ export async function getAdtsPositionAfter(
       };
 }
 
-/** The duration of the uploaded frames; null unless the note is a recording that is all ADTS. */
-export async function getRecordedDurationMs(
+/** The duration of the uploaded frames; null unless all of the audio is ADTS. */
+export async function findAdtsDurationMs(
   database: Queryable,
   noteId: string,
 ): Promise<number | null> {
@@ -54,38 +51,65 @@ export async function getRecordedDurationMs(
   return durationMs ? Math.floor(durationMs) : null;
 }
 
-/** Decodes a time range of a recording from its own frames, at a cost independent of `startMs`. */
-export async function decodeRecordedAudio(
+/**
+ * Decodes `durationMs` from each of the ascending `startTimesMs`, at a cost independent of their
+ * position. An AAC decoder's noise substitution depends on where it started, so each range is
+ * decoded from its own frames: a recording and an import of it then give identical samples.
+ */
+export async function decodeAdtsRanges(
+  context: ServerContext,
+  noteId: string,
+  startTimesMs: number[],
+  durationMs: number,
+): Promise<Int16Array[]> {
+  const firstMs = Math.min(...startTimesMs) - PREROLL_MS;
+  const frames = await readFrames(context, noteId, firstMs, Math.max(...startTimesMs) + durationMs);
+  const clips = startTimesMs.map(startMs => {
+    const clipFrames = frames.filter(
+      frame => frame.startMs >= startMs - PREROLL_MS && frame.startMs < startMs + durationMs,
+    );
+    return {
+      frames: Buffer.concat(clipFrames.map(frame => frame.bytes)),
+      offsetMs: Math.max(0, startMs - (clipFrames[0]?.startMs ?? 0)),
+      durationMs,
+    };
+  });
+  return decodeReadableClips(clips);
+}
+
+/** An undecodable clip gives no samples, so that it does not cost the transcript of the others. */
+async function decodeReadableClips(clips: AdtsClip[]): Promise<Int16Array[]> {
+  const results = await decodeAdtsClips(clips).catch(ignoreAudioError);
+  if (results || clips.length === 1) {
+    return results ?? [new Int16Array(0)];
+  }
+  return (await Promise.all(clips.map(clip => decodeReadableClips([clip])))).flat();
+}
+
+/** Returns the frames of the parts that cover the time from `startMs` to `endMs`. */
+async function readFrames(
   context: ServerContext,
   noteId: string,
   startMs: number,
-  durationMs: number,
-): Promise<Int16Array> {
-  const prerollStartMs = startMs - PREROLL_MS;
-  const endMs = startMs + durationMs;
-  const first = await findPositionBefore(context.database, noteId, prerollStartMs);
+  endMs: number,
+): Promise<{ startMs: number; bytes: Buffer }[]> {
+  const first = await findPositionBefore(context.database, noteId, startMs);
   const last =
     (await findPositionAfter(context.database, noteId, endMs)) ??
     (await findPositionBefore(context.database, noteId, endMs));
   const range = { start: first.adtsByteCount ?? 0, end: (last.adtsByteCount ?? 0) - 1 };
   const bytes = await buffer(readUploadedBytes(context, noteId, range));
 
-  let frameEndMs = first.adtsDurationMs ?? 0;
-  const frames = scanAdtsFrames(bytes)
-    .frames.map(frame => {
-      const frameStartMs = frameEndMs;
-      frameEndMs += getAdtsDurationMs([frame]);
-      return { ...frame, startMs: frameStartMs };
-    })
-    .filter(frame => frame.startMs >= prerollStartMs && frame.startMs < endMs);
-  const frameBytes = frames.map(({ byteOffset, frameByteCount }) =>
-    bytes.subarray(byteOffset, byteOffset + frameByteCount),
-  );
-
-  const offsetMs = Math.max(0, startMs - (frames[0]?.startMs ?? 0));
-  const decoding = decodeAdtsFrames(Buffer.concat(frameBytes), offsetMs, durationMs);
-  // One undecodable range must not cost the transcript of the rest.
-  return (await decoding.catch(ignoreAudioError)) ?? new Int16Array(0);
+  let positionMs = first.adtsDurationMs ?? 0;
+  return scanAdtsFrames(bytes).frames.map(frame => {
+    // Rounding to microseconds removes the floating-point error, which depends on the part sizes.
+    const frameStartMs = Math.round(positionMs * 1000) / 1000;
+    positionMs += getAdtsDurationMs([frame]);
+    return {
+      startMs: frameStartMs,
+      bytes: bytes.subarray(frame.byteOffset, frame.byteOffset + frame.frameByteCount),
+    };
+  });
 }
 
 async function findPositionBefore(
