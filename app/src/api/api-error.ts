@@ -1,14 +1,8 @@
 import { ERROR_STATUS_CODES, type ErrorCode } from '@sayline/contracts';
 import { ZodError } from 'zod';
 
-const CLIENT_ERROR_CODES = [
-  'offline',
-  'timeout',
-  'invalid_response',
-  'recording_in_progress',
-] as const;
-
-export type ApiErrorCode = ErrorCode | (typeof CLIENT_ERROR_CODES)[number];
+export type ApiErrorCode =
+  ErrorCode | 'offline' | 'timeout' | 'invalid_response' | 'recording_in_progress';
 
 /** A failed request, or an action that the app refuses before it makes the request. */
 export class ApiError extends Error {

@@ -17,10 +17,10 @@ import type { LocalNote, LocalTag, NoteFilter } from './types';
 
 const NOTE_TOPIC_PREFIX = 'note:';
 
-const { serverNote: _serverNote, ...visibleColumns } = getTableColumns(notes);
-
 const noteSelection = {
-  ...visibleColumns,
+  ...getTableColumns(notes),
+  // Screens do not need it, and parsing it would double the cost of a row.
+  serverNote: sql<null>`NULL`,
   excerpt: sql<string | null>`(
     SELECT substr(group_concat(text, ' '), 1, 200) FROM segments
     WHERE note_id = notes.id AND segment_index < 4

@@ -4,6 +4,7 @@ import { getNoteDirectory } from './audio-paths';
 import type { Transaction } from './local-database';
 import { addPendingChange } from './pending-changes';
 import * as schema from './schema';
+import { deleteSearchDocuments } from './search/search-documents';
 import { getNoteRow, updateNoteRow } from './tables/notes';
 
 export interface NoteFiles {
@@ -18,7 +19,7 @@ const DEPENDENT_TABLES = [
   schema.noteTags,
   schema.outbox,
   schema.refusedChanges,
-  schema.searchDocuments,
+
   schema.searchQueue,
 ];
 
@@ -30,6 +31,7 @@ export async function removeNote(tx: Transaction, files: NoteFiles, noteId: stri
   for (const table of DEPENDENT_TABLES) {
     await tx.db.delete(table).where(eq(table.noteId, noteId));
   }
+  await deleteSearchDocuments(tx.db, eq(schema.searchDocuments.noteId, noteId));
   tx.publish('notes', `note:${noteId}`, 'note_tags', 'refused_changes');
 }
 

@@ -5,6 +5,9 @@ const FIRST_DELAY_MS = 200;
 const DELAY_FACTOR = 1.25;
 const MAX_DELAY_WITH_PROGRESS_MS = 1000;
 const MAX_DELAY_MS = 5000;
+/** After this many polls without a change, about two minutes, the work counts as stalled. */
+const STALLED_POLL_COUNT = 35;
+const MAX_STALLED_DELAY_MS = 30_000;
 /** Fetches a recording's segments as it runs, so that few are left to pull after Stop. */
 const RECORDING_DELAY_MS = 15_000;
 /** A note gets its generated title after it is done, and no state announces that. */
@@ -31,27 +34,40 @@ export async function getPendingWork(db: SqlDatabase): Promise<PendingWork> {
   };
 }
 
+function getMaxDelayMs(emptyPollCount: number): number {
+  if (emptyPollCount === 0) {
+    return MAX_DELAY_WITH_PROGRESS_MS;
+  }
+  return emptyPollCount < STALLED_POLL_COUNT ? MAX_DELAY_MS : MAX_STALLED_DELAY_MS;
+}
+
 /** Decides when to pull again: quickly after work starts, slower as it lasts, never when idle. */
 export class PollSchedule {
   private delayMs = FIRST_DELAY_MS;
+  private emptyPollCount = 0;
   private titleDelaysMs: number[] = [];
 
   /** Call when the server has started work whose result the user is waiting for. */
   restart(): void {
     this.delayMs = FIRST_DELAY_MS;
+    this.emptyPollCount = 0;
+  }
+
+  /** Needed besides `getNextDelayMs`, because a short note can be done before the first pull. */
+  expectTitle(): void {
+    this.titleDelaysMs = [...TITLE_DELAYS_MS];
   }
 
   getNextDelayMs(work: PendingWork, hasReceivedChanges: boolean): number | null {
     if (work.isTranscribing) {
-      this.titleDelaysMs = [...TITLE_DELAYS_MS];
+      this.expectTitle();
+    } else if (!work.isGenerating) {
+      this.restart();
+      return this.titleDelaysMs.shift() ?? (work.isRecording ? RECORDING_DELAY_MS : null);
     }
-    if (work.isTranscribing || work.isGenerating) {
-      const maxDelayMs = hasReceivedChanges ? MAX_DELAY_WITH_PROGRESS_MS : MAX_DELAY_MS;
-      const delayMs = Math.min(this.delayMs, maxDelayMs);
-      this.delayMs = delayMs * DELAY_FACTOR;
-      return delayMs;
-    }
-    this.restart();
-    return this.titleDelaysMs.shift() ?? (work.isRecording ? RECORDING_DELAY_MS : null);
+    this.emptyPollCount = hasReceivedChanges ? 0 : this.emptyPollCount + 1;
+    const delayMs = Math.min(this.delayMs, getMaxDelayMs(this.emptyPollCount));
+    this.delayMs = delayMs * DELAY_FACTOR;
+    return delayMs;
   }
 }

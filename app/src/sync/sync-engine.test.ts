@@ -1,4 +1,9 @@
-import { buildAnswer, buildNote, buildNoteChanges } from '@sayline/dev/testing/app/fixtures';
+import {
+  buildAccount,
+  buildAnswer,
+  buildNote,
+  buildNoteChanges,
+} from '@sayline/dev/testing/app/fixtures';
 import { importTestAudio, openTestAccount } from '@sayline/dev/testing/app/open-test-account';
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '../api/api-error';
@@ -55,6 +60,28 @@ it('stops polling soon after the note is done', async () => {
   await jest.advanceTimersByTimeAsync(60 * MINUTE_MS);
 
   expect(api.requests).toEqual([]);
+});
+
+it('fetches the generated title of a note that was done before the first poll', async () => {
+  const context = await startSync();
+  const noteId = await importTestAudio(context);
+  await jest.advanceTimersByTimeAsync(0);
+  const changes = buildNoteChanges({ id: noteId, title: 'Generated' });
+  context.api.handlers.getChanges = () => ({ account: buildAccount(), changes, cursor: '9' });
+
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+  expect((await context.getNote(noteId)).title).toBe('Generated');
+});
+
+it('polls twice a minute for work that has stalled', async () => {
+  const { api, countRequests } = await startSync({ note: { status: 'queued' } });
+  await jest.advanceTimersByTimeAsync(10 * MINUTE_MS);
+  api.requests.length = 0;
+
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+  expect(countRequests('getChanges')).toBe(2);
 });
 
 it('sends nothing offline, and everything on reconnect', async () => {

@@ -48,7 +48,10 @@ export class SyncEngine {
     this.reportError = reportError;
     const uploadQueue = new UploadQueue(context, {
       isEnabled: () => this.isConnected() && getUploadWaitReason(this.store.getState()) === null,
-      onTranscriptionAnswered: () => this.pullResult(),
+      onTranscriptionAnswered: () => {
+        this.pollSchedule.expectTitle();
+        this.pullResult();
+      },
       onPartUploaded: () => this.store.setState({ isUnreachable: false }),
     });
     const isStarted = (): boolean => this.store.getState().isStarted;

@@ -102,12 +102,6 @@ export const initialSchema = [
     columnsize = 0,
     tokenize = 'trigram case_sensitive 1'
   )`,
-  `CREATE TRIGGER search_documents_insert AFTER INSERT ON search_documents BEGIN
-    INSERT INTO search_index (rowid, text) VALUES (new.id, new.text);
-  END`,
-  `CREATE TRIGGER search_documents_delete AFTER DELETE ON search_documents BEGIN
-    INSERT INTO search_index (search_index, rowid, text) VALUES ('delete', old.id, old.text);
-  END`,
   `CREATE TABLE search_queue (
     note_id TEXT NOT NULL,
     source TEXT NOT NULL,

@@ -121,14 +121,6 @@ CREATE VIRTUAL TABLE search_index USING fts5 (
   tokenize = 'trigram case_sensitive 1'
 );
 
-CREATE TRIGGER search_documents_insert AFTER INSERT ON search_documents BEGIN
-  INSERT INTO search_index (rowid, text) VALUES (new.id, new.text);
-END;
-
-CREATE TRIGGER search_documents_delete AFTER DELETE ON search_documents BEGIN
-  INSERT INTO search_index (search_index, rowid, text) VALUES ('delete', old.id, old.text);
-END;
-
 CREATE TABLE search_queue (
   note_id TEXT NOT NULL,
   source TEXT NOT NULL,
@@ -137,7 +129,7 @@ CREATE TABLE search_queue (
 
 INSERT INTO notes VALUES ('11111111-1111-4111-8111-111111111111', '00000000-0000-4000-8000-000000000001', NULL, 1772443800000, NULL, 0, 1, 0, NULL, NULL, 0, NULL, 0, 0, 0, NULL, 0, '{"id":"11111111-1111-4111-8111-111111111111","ownerId":"00000000-0000-4000-8000-000000000001","ownerName":"Owner","teamId":null,"title":"Optics, week 2","createdAt":"2026-03-02T09:30:00.000Z","updatedAt":"2026-03-02T09:30:00.000Z","durationSec":60,"source":"recorded","mode":"quick","languageRequested":"auto","languageDetected":"en","status":"done","errorCode":null,"errorMessage":null,"progress":1,"audioByteCount":1000,"isAudioComplete":true,"remoteAudioKey":"notes/11111111-1111-4111-8111-111111111111/audio.m4a","peaks":[],"transcriptRevision":1,"segmentCount":2,"wordCount":0,"modelVersion":"test","retranscription":null,"hasFreeRetranscription":true,"bookmarks":[],"tagIds":["22222222-2222-4222-8222-222222222222"],"shareLink":null}', '{"id":"11111111-1111-4111-8111-111111111111","ownerId":"00000000-0000-4000-8000-000000000001","ownerName":"Owner","teamId":null,"title":"Optics","createdAt":"2026-03-02T09:30:00.000Z","updatedAt":"2026-03-02T09:30:00.000Z","durationSec":60,"source":"recorded","mode":"quick","languageRequested":"auto","languageDetected":"en","status":"done","errorCode":null,"errorMessage":null,"progress":1,"audioByteCount":1000,"isAudioComplete":true,"remoteAudioKey":"notes/11111111-1111-4111-8111-111111111111/audio.m4a","peaks":[],"transcriptRevision":1,"segmentCount":2,"wordCount":0,"modelVersion":"test","retranscription":null,"hasFreeRetranscription":true,"bookmarks":[],"tagIds":["22222222-2222-4222-8222-222222222222"],"shareLink":null}');
 
-INSERT INTO notes VALUES ('479f88ee-734d-41d4-ad82-d89a1bc52239', '00000000-0000-4000-8000-000000000001', NULL, 1799562756190, NULL, 0, 0, 0, 'waiting', NULL, 0, 'accounts/00000000-0000-4000-8000-000000000001/479f88ee-734d-41d4-ad82-d89a1bc52239/original.mp3', 3, 0, 0, NULL, 0, '{"id":"479f88ee-734d-41d4-ad82-d89a1bc52239","ownerId":"00000000-0000-4000-8000-000000000001","ownerName":"Owner","title":"Interview","languageRequested":"auto","source":"imported","mode":"quick","createdAt":"2027-01-10T06:32:36.190Z","updatedAt":"2027-01-10T06:32:36.190Z","teamId":null,"durationSec":0,"languageDetected":null,"status":"draft","errorCode":null,"errorMessage":null,"progress":0,"audioByteCount":0,"isAudioComplete":false,"remoteAudioKey":null,"peaks":[],"transcriptRevision":0,"segmentCount":0,"wordCount":0,"modelVersion":null,"retranscription":null,"hasFreeRetranscription":true,"bookmarks":[],"tagIds":[],"shareLink":null}', '{"id":"479f88ee-734d-41d4-ad82-d89a1bc52239","ownerId":"00000000-0000-4000-8000-000000000001","ownerName":"Owner","title":"Interview","languageRequested":"auto","source":"imported","mode":"quick","createdAt":"2027-01-10T06:32:36.190Z","updatedAt":"2027-01-10T06:32:36.190Z","teamId":null,"durationSec":0,"languageDetected":null,"status":"draft","errorCode":null,"errorMessage":null,"progress":0,"audioByteCount":0,"isAudioComplete":false,"remoteAudioKey":null,"peaks":[],"transcriptRevision":0,"segmentCount":0,"wordCount":0,"modelVersion":null,"retranscription":null,"hasFreeRetranscription":true,"bookmarks":[],"tagIds":[],"shareLink":null}');
+INSERT INTO notes VALUES ('6a50018b-9943-4526-8a2f-48d0e7a1b449', '00000000-0000-4000-8000-000000000001', NULL, 1799563442285, NULL, 0, 0, 0, 'waiting', NULL, 0, 'accounts/00000000-0000-4000-8000-000000000001/6a50018b-9943-4526-8a2f-48d0e7a1b449/original.mp3', 3, 0, 0, NULL, 0, '{"id":"6a50018b-9943-4526-8a2f-48d0e7a1b449","ownerId":"00000000-0000-4000-8000-000000000001","ownerName":"Owner","title":"Interview","languageRequested":"auto","source":"imported","mode":"quick","createdAt":"2027-01-10T06:44:02.285Z","updatedAt":"2027-01-10T06:44:02.285Z","teamId":null,"durationSec":0,"languageDetected":null,"status":"draft","errorCode":null,"errorMessage":null,"progress":0,"audioByteCount":0,"isAudioComplete":false,"remoteAudioKey":null,"peaks":[],"transcriptRevision":0,"segmentCount":0,"wordCount":0,"modelVersion":null,"retranscription":null,"hasFreeRetranscription":true,"bookmarks":[],"tagIds":[],"shareLink":null}', '{"id":"6a50018b-9943-4526-8a2f-48d0e7a1b449","ownerId":"00000000-0000-4000-8000-000000000001","ownerName":"Owner","title":"Interview","languageRequested":"auto","source":"imported","mode":"quick","createdAt":"2027-01-10T06:44:02.285Z","updatedAt":"2027-01-10T06:44:02.285Z","teamId":null,"durationSec":0,"languageDetected":null,"status":"draft","errorCode":null,"errorMessage":null,"progress":0,"audioByteCount":0,"isAudioComplete":false,"remoteAudioKey":null,"peaks":[],"transcriptRevision":0,"segmentCount":0,"wordCount":0,"modelVersion":null,"retranscription":null,"hasFreeRetranscription":true,"bookmarks":[],"tagIds":[],"shareLink":null}');
 
 INSERT INTO segments VALUES ('11111111-1111-4111-8111-111111111111', 0, 0, 5000, 0, 'Light bends in glass.', NULL);
 
@@ -149,7 +141,7 @@ INSERT INTO translated_segments VALUES ('33333333-3333-4333-8333-333333333333', 
 
 INSERT INTO translated_segments VALUES ('33333333-3333-4333-8333-333333333333', 1, 'Un prisme la divise.');
 
-INSERT INTO answers VALUES ('3cef3216-1ae4-43ee-8c5d-6093ce76cc1a', '11111111-1111-4111-8111-111111111111', 0, '{"id":"3cef3216-1ae4-43ee-8c5d-6093ce76cc1a","kind":"summary","prompt":"","answer":"Glass bends light.","points":[{"text":"Glass bends light.","citations":[{"segmentIndex":0,"startMs":0}],"isChecked":false}],"transcriptRevision":1,"status":"done","errorCode":null,"modelVersion":"test","createdAt":"2026-03-02T09:30:00.000Z","noteId":"11111111-1111-4111-8111-111111111111"}');
+INSERT INTO answers VALUES ('fe98c744-c4bc-4fd0-9da0-0944a9d8af16', '11111111-1111-4111-8111-111111111111', 0, '{"id":"fe98c744-c4bc-4fd0-9da0-0944a9d8af16","kind":"summary","prompt":"","answer":"Glass bends light.","points":[{"text":"Glass bends light.","citations":[{"segmentIndex":0,"startMs":0}],"isChecked":false}],"transcriptRevision":1,"status":"done","errorCode":null,"modelVersion":"test","createdAt":"2026-03-02T09:30:00.000Z","noteId":"11111111-1111-4111-8111-111111111111"}');
 
 INSERT INTO server_tags VALUES ('22222222-2222-4222-8222-222222222222', 'lecture', NULL);
 
@@ -157,9 +149,9 @@ INSERT INTO tags VALUES ('22222222-2222-4222-8222-222222222222', '22222222-2222-
 
 INSERT INTO note_tags VALUES ('11111111-1111-4111-8111-111111111111', '22222222-2222-4222-8222-222222222222');
 
-INSERT INTO outbox VALUES (1, '11111111-1111-4111-8111-111111111111', 0, '{"type":"updateNote","params":{"noteId":"11111111-1111-4111-8111-111111111111"},"body":{"title":"Optics, week 2","editedAt":"2027-01-10T06:32:36.166Z"}}');
+INSERT INTO outbox VALUES (1, '11111111-1111-4111-8111-111111111111', 0, '{"type":"updateNote","params":{"noteId":"11111111-1111-4111-8111-111111111111"},"body":{"title":"Optics, week 2","editedAt":"2027-01-10T06:44:02.254Z"}}');
 
-INSERT INTO outbox VALUES (2, '479f88ee-734d-41d4-ad82-d89a1bc52239', 0, '{"type":"createNote","params":{"noteId":"479f88ee-734d-41d4-ad82-d89a1bc52239"},"body":{"title":"Interview","source":"imported","mode":"quick","languageRequested":"auto","createdAt":"2027-01-10T06:32:36.190Z"}}');
+INSERT INTO outbox VALUES (2, '6a50018b-9943-4526-8a2f-48d0e7a1b449', 0, '{"type":"createNote","params":{"noteId":"6a50018b-9943-4526-8a2f-48d0e7a1b449"},"body":{"title":"Interview","source":"imported","mode":"quick","languageRequested":"auto","createdAt":"2027-01-10T06:44:02.285Z"}}');
 
 INSERT INTO stored_values VALUES ('serverAccount', '{"user":{"id":"00000000-0000-4000-8000-000000000001","email":"owner@example.com","displayName":"Owner","plan":"free","planExpiresAt":null,"productId":null,"teamId":null,"defaultLanguage":"auto","defaultMode":"quick","vocabulary":[],"minutesUsedThisMonth":0,"usageResetsAt":"2026-04-01T00:00:00.000Z"},"team":null,"receivedInvitations":[],"transcriptionLanguages":["ar","de","en","es","fr","ja","zh"]}');
 
@@ -177,4 +169,6 @@ INSERT INTO search_documents VALUES (109079852674, '11111111-1111-4111-8111-1111
 
 INSERT INTO search_queue VALUES ('11111111-1111-4111-8111-111111111111', 'title');
 
-INSERT INTO search_queue VALUES ('479f88ee-734d-41d4-ad82-d89a1bc52239', 'title');
+INSERT INTO search_queue VALUES ('6a50018b-9943-4526-8a2f-48d0e7a1b449', 'title');
+
+INSERT INTO search_index (search_index) VALUES ('rebuild');

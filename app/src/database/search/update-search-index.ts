@@ -1,7 +1,8 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { LocalDatabase, SqlDatabase } from '../local-database';
 import { notes, searchDocuments, searchQueue } from '../schema';
 import { foldSegmentText } from './fold-text';
+import { deleteSearchDocuments, insertSearchDocument } from './search-documents';
 import { TITLE_SOURCE, TRANSCRIPT_SOURCE } from './search-queue';
 import { getPartOffsets } from './part-offsets';
 
@@ -22,20 +23,17 @@ export function getSqlLength(text: string): number {
   return text.length - (text.match(HIGH_SURROGATE)?.length ?? 0);
 }
 
-async function listSourceTexts(db: SqlDatabase, document: QueuedDocument): Promise<string[]> {
-  const { noteId, source } = document;
-  const queries = {
-    [TITLE_SOURCE]: sql`SELECT note ->> 'title' FROM notes WHERE id = ${noteId}`,
-    [TRANSCRIPT_SOURCE]: sql`
-      SELECT text FROM segments WHERE note_id = ${noteId} ORDER BY segment_index`,
-  };
-  const rows = await db.values<[string]>(
-    source === TITLE_SOURCE || source === TRANSCRIPT_SOURCE
-      ? queries[source]
-      : sql`SELECT text FROM translated_segments WHERE translation_id = ${source}
-            ORDER BY segment_index`,
-  );
-  return rows.map(([text]) => text);
+function selectSourceTexts({ noteId, source }: QueuedDocument): SQL {
+  switch (source) {
+    case TITLE_SOURCE:
+      return sql`SELECT note ->> 'title' FROM notes WHERE id = ${noteId}`;
+    case TRANSCRIPT_SOURCE:
+      return sql`SELECT text FROM segments WHERE note_id = ${noteId} ORDER BY segment_index`;
+    default:
+      return sql`
+        SELECT text FROM translated_segments WHERE translation_id = ${source}
+        ORDER BY segment_index`;
+  }
 }
 
 /**
@@ -57,12 +55,17 @@ async function allocateDocumentId(db: SqlDatabase, createdAtMs: number): Promise
 
 async function indexDocument(db: SqlDatabase, document: QueuedDocument): Promise<void> {
   const { noteId, source } = document;
-  for (const table of [searchQueue, searchDocuments]) {
-    await db.delete(table).where(and(eq(table.noteId, noteId), eq(table.source, source)));
-  }
-  const texts = (await listSourceTexts(db, document)).map(foldSegmentText);
+  await db
+    .delete(searchQueue)
+    .where(and(eq(searchQueue.noteId, noteId), eq(searchQueue.source, source)));
+  await deleteSearchDocuments(
+    db,
+    and(eq(searchDocuments.noteId, noteId), eq(searchDocuments.source, source)),
+  );
+  const rows = await db.values<[string]>(selectSourceTexts(document));
+  const texts = rows.map(([text]) => foldSegmentText(text));
   if (texts.length > 0) {
-    await db.insert(searchDocuments).values({
+    await insertSearchDocument(db, {
       id: await allocateDocumentId(db, document.createdAtMs),
       noteId,
       source,
