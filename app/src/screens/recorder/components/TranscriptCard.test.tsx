@@ -12,9 +12,10 @@ const NO_TEXT = {
 };
 
 function startRecording(getLiveTranscript) {
-  scriptApiRoutes({
+  const getRequestedNoteId = () => requests.at(-1).url.split('/').at(-1);
+  const requests = scriptApiRoutes({
     getChanges: () => ({ changes: [], cursor: '1', hasMore: false, account: buildAccount() }),
-    createNote: ({ params }) => ({ note: buildNote({ id: params.noteId, status: 'draft' }) }),
+    createNote: () => ({ note: buildNote({ id: getRequestedNoteId(), status: 'draft' }) }),
     pollLiveTranscript: () => ({ ...NO_TEXT, ...getLiveTranscript() }),
   });
   return renderScreen(RecorderScreen, { name: 'Recorder' });
