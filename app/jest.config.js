@@ -12,7 +12,6 @@ const TRANSPILED_PACKAGES = [
   '@shopify',
   'expo[^/]*',
   'lucide-react-native',
-  'media-captions',
   'nativewind',
   'p-limit',
   'react-error-boundary',

@@ -32,7 +32,6 @@ module.exports = {
     },
     // Text sizes are in rem and spacing is in pixels, so that only text follows the text scale.
     spacing: mapValues(defaultTheme.spacing, convertToPixels),
-    fontFamily: { sans: ['Inter'] },
     fontSize: {
       timer: defineFontSize(68, 76, -1),
       display: defineFontSize(38, 43, -1.2),
@@ -45,6 +44,8 @@ module.exports = {
       tab: defineFontSize(11, 14),
     },
     extend: {
+      // Outside `extend`, NativeWind's preset would replace it with the system font on the phone.
+      fontFamily: { sans: 'Inter' },
       borderRadius: { input: '12px', card: '16px', sheet: '28px' },
     },
   },

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 interface SelectProps<Value> {
   label: string;
-  options: readonly (readonly [value: Value, label: string])[];
+  options: readonly (readonly [value: NoInfer<Value>, label: string])[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function Select<Value>({

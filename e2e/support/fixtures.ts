@@ -34,7 +34,6 @@ function collectErrors(context: BrowserContext, errors: string[]): void {
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   server: [
     // Playwright reads a fixture's dependencies from this pattern.
-    // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
       const server = await startTestServer();
       await provide(server);

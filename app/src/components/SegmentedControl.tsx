@@ -49,7 +49,7 @@ export function SegmentedControl<Value extends string>({
               <View
                 className={joinClassNames(
                   'grow items-center justify-center rounded-[9px] py-1',
-                  isTabs ? 'px-2' : 'px-5',
+                  isTabs ? 'px-1.5' : 'px-5',
                   isSelected ? 'bg-raised' : 'bg-transparent',
                 )}
               >

@@ -1,4 +1,4 @@
-import { createI18n } from './create-i18n';
+import { chooseLocale, createI18n } from './create-i18n';
 import { germanResources } from './locales/de';
 import { englishResources } from './locales/en';
 
@@ -14,15 +14,15 @@ function listPlaceholders(messages, path = '') {
 }
 
 test('the first supported language of the phone is used', () => {
-  expect(createI18n(['fr-FR', 'de-AT', 'en-US']).t('cancel')).toBe('Abbrechen');
+  expect(chooseLocale(['fr-FR', 'de-AT', 'en-US'])).toBe('de-AT');
 });
 
 test('English is used when the phone has no supported language', () => {
-  expect(createI18n(['ja-JP']).t('cancel')).toBe('Cancel');
+  expect(chooseLocale(['ja-JP'])).toBe('en');
 });
 
 test('a count gets its plural form and the locale’s digit grouping', () => {
-  const { t } = createI18n(['de-DE']);
+  const { t } = createI18n('de-DE');
 
   expect(t('notes:search.noteCount', { count: 1 })).toBe('1 Notiz');
   expect(t('notes:search.noteCount', { count: 2000 })).toBe('2.000 Notizen');
@@ -31,7 +31,7 @@ test('a count gets its plural form and the locale’s digit grouping', () => {
 test('user text that looks like markup or a placeholder stays literal', () => {
   const name = '<b>{{name}}</b> $t(common:cancel) $&';
 
-  expect(createI18n(['en-US']).t('notes:tags.renameLabel', { name })).toBe(`Rename ${name}`);
+  expect(createI18n('en-US').t('notes:tags.renameLabel', { name })).toBe(`Rename ${name}`);
 });
 
 test('every German message has the placeholders of its English original', () => {

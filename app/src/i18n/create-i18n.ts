@@ -14,17 +14,22 @@ declare module 'i18next' {
 }
 
 const RESOURCES = { en: englishResources, de: germanResources };
-const FALLBACK_LANGUAGE = 'en';
+const FALLBACK_LOCALE = 'en';
 
-/** Uses the first supported tag of `languageTags`, including its region for dates and numbers. */
-export function createI18n(languageTags: readonly string[]): I18n {
-  const supportedTag = languageTags.find(tag =>
-    Object.keys(RESOURCES).some(language => tag === language || tag.startsWith(`${language}-`)),
-  );
+function getPrimarySubtag(languageTag: string): string {
+  return languageTag.replace(/-.*/, '');
+}
+
+/** Returns the first of `languageTags` whose language the app supports, with its region. */
+export function chooseLocale(languageTags: readonly string[]): string {
+  return languageTags.find(tag => getPrimarySubtag(tag) in RESOURCES) ?? FALLBACK_LOCALE;
+}
+
+export function createI18n(locale: string): I18n {
   const i18n = createInstance();
   i18n.init({
-    lng: supportedTag ?? FALLBACK_LANGUAGE,
-    fallbackLng: FALLBACK_LANGUAGE,
+    // With a region, the plural polyfill needs Intl.Locale, which Hermes also lacks.
+    lng: getPrimarySubtag(locale),
     resources: RESOURCES,
     defaultNS: 'common',
     initAsync: false,

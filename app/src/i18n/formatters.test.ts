@@ -1,8 +1,8 @@
 import { createI18n } from './create-i18n';
 import { createFormatters } from './formatters';
 
-const english = createFormatters(createI18n(['en-US']));
-const german = createFormatters(createI18n(['de-DE']));
+const english = createFormatters(createI18n('en-US'), 'en-US');
+const german = createFormatters(createI18n('de-DE'), 'de-DE');
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 10, 0, 5) }));
 afterEach(() => jest.useRealTimers());

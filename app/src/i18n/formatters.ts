@@ -26,9 +26,8 @@ export interface Formatters {
 const BYTE_UNITS = ['KB', 'MB', 'GB', 'TB'];
 const BYTE_UNIT_FACTOR = 1024;
 
-export function createFormatters(i18n: I18n): Formatters {
-  const locale = i18n.language;
-  const t = i18n.getFixedT(locale, 'common');
+export function createFormatters(i18n: I18n, locale: string): Formatters {
+  const t = i18n.getFixedT(null, 'common');
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
   const percentFormat = new Intl.NumberFormat(locale, { style: 'percent' });
 
@@ -87,7 +86,7 @@ export function createFormatters(i18n: I18n): Formatters {
       if (languageCode === AUTO_LANGUAGE) {
         return t('languagePicker.auto');
       }
-      const nameField = i18n.resolvedLanguage === 'de' ? 'germanName' : 'englishName';
+      const nameField = i18n.language === 'de' ? 'germanName' : 'englishName';
       return findLanguage(languageCode)?.[nameField] ?? languageCode;
     },
   };

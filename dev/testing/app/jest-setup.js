@@ -1,3 +1,5 @@
+import { beforeEach, jest } from '@jest/globals';
+
 // Jest has no native views, so each UI library runs with the test mode that it publishes.
 require('react-native-reanimated').setUpTests();
 require('@shopify/flash-list/jestSetup');

@@ -20,7 +20,7 @@ export async function openTestRecorder(
   services: MemoryServices = createMemoryServices(),
 ): Promise<TestRecorder> {
   const account = await openTestAccount({ services });
-  const t = createI18n(services.languageTags).getFixedT(null, 'recorder');
+  const t = createI18n('en-US').getFixedT(null, 'recorder');
   const { database, noteReader } = account;
   return {
     recorder: getAudioInputs(services, account.actions, t).recorder,
