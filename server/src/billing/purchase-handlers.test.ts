@@ -150,7 +150,7 @@ describe('verifyPurchase', () => {
     const responses = await Promise.all(claimants.map(claimant => sendReceipt(claimant, receipt)));
 
     expect(responses.map(response => response.status).sort()).toEqual([200, 409, 409]);
-    const plans = (await Promise.all(claimants.map(getUser))).map(user => user.plan);
+    const plans = (await Promise.all(claimants.map(getUser))).map(claimant => claimant.plan);
     expect(plans.sort()).toEqual(['free', 'free', 'solo']);
   });
 

@@ -21,7 +21,7 @@ it('shows the plan with the minutes used, and leads to Plans', async () => {
   const { getCurrentRoute } = await renderSettings({ account });
   expect(await screen.findByText('412 of 1,200 minutes')).toBeOnTheScreen();
 
-  await pressButton('Owner, owner@example.com, Solo plan');
+  await pressButton('owner@example.com');
 
   expect(getCurrentRoute().name).toBe('Plans');
 });

@@ -3,7 +3,6 @@ import type { settingsMessages as englishMessages } from '../en/settings';
 export const settingsMessages: typeof englishMessages = {
   title: 'Einstellungen',
   account: {
-    label: '{{name}}, {{email}}, Tarif {{plan}}',
     hint: 'Öffnet die Tarife',
     usage: '{{used, number}} von {{limit, number}} Minuten',
     resets: 'Neu ab {{date}}',

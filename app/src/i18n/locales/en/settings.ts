@@ -1,7 +1,6 @@
 export const settingsMessages = {
   title: 'Settings',
   account: {
-    label: '{{name}}, {{email}}, {{plan}} plan',
     hint: 'Opens the plans',
     usage: '{{used, number}} of {{limit, number}} minutes',
     resets: 'Resets {{date}}',

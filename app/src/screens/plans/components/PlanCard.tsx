@@ -50,16 +50,10 @@ export function PlanCard({
       t('features.teamsMembers'),
     ],
   }[plan];
-  const name = t(`names.${plan}`);
-  const periodSuffix = t(`perPeriod.${period}`);
-  const currentLabel = paidUntil && t('current', { date: formatDate(paidUntil) });
-  const labelParts = [name, displayPrice && `${displayPrice} ${periodSuffix}`, currentLabel];
 
   return (
     <Pressable
       role="radio"
-      aria-label={labelParts.filter(Boolean).join(', ')}
-      accessibilityHint={features.join(', ')}
       aria-checked={isSelected}
       onPress={onPress}
       className={joinClassNames(
@@ -74,14 +68,14 @@ export function PlanCard({
           size={22}
         />
         <Text variant="headline" className="grow">
-          {name}
+          {t(`names.${plan}`)}
         </Text>
         {isPriceLoading && <Skeleton className="h-5 w-24" />}
         {displayPrice !== undefined && (
           <Text variant="headline">
             {displayPrice}{' '}
             <Text variant="caption" color="muted-foreground">
-              {periodSuffix}
+              {t(`perPeriod.${period}`)}
             </Text>
           </Text>
         )}
@@ -96,11 +90,11 @@ export function PlanCard({
           </Text>
         </View>
       ))}
-      {currentLabel ? (
+      {paidUntil !== null && (
         <View className="flex-row pl-2 pt-1">
-          <StatusBadge label={currentLabel} tone="success" />
+          <StatusBadge label={t('current', { date: formatDate(paidUntil) })} tone="success" />
         </View>
-      ) : null}
+      )}
     </Pressable>
   );
 }

@@ -7,12 +7,13 @@ import {
 } from '@sayline/contracts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Text } from '../../../components/Text';
 import { useAccount } from '../../../session/use-session';
+import { useIsShortScreen } from '../../../components/use-is-short-screen';
 import { getTeamOwnerName } from '../../team/team-roles';
 import type { PurchaseFlow } from '../hooks/use-purchase-flow';
 import { useStoreProducts } from '../hooks/use-store-products';
@@ -23,8 +24,6 @@ import { RestoreSection } from './RestoreSection';
 import { UsageSummary } from './UsageSummary';
 
 const PAID_PLANS: PaidPlan[] = ['solo', 'teams'];
-/** Below this height, in points at normal text size, only the main button stays on screen. */
-const MIN_HEIGHT_FOR_FULL_FOOTER = 700;
 
 function getProductId(plan: PaidPlan, period: BillingPeriod): ProductId {
   return `sayline.${plan}.${period}ly`;
@@ -43,8 +42,7 @@ export function PlanPicker({ initialPlan, flow }: PlanPickerProps): ReactElement
   const [selectedPlan, setSelectedPlan] = useState<PaidPlan>(initialPlan ?? initialProduct.plan);
   const [period, setPeriod] = useState<BillingPeriod>(initialProduct.period);
   const selectedProductId = getProductId(selectedPlan, period);
-  const { height, fontScale } = useWindowDimensions();
-  const hasFullFooter = height / fontScale >= MIN_HEIGHT_FOR_FULL_FOOTER;
+  const isShortScreen = useIsShortScreen();
   const restoreSection = <RestoreSection period={period} flow={flow} />;
 
   function findPrice(productId: ProductId): string | undefined {
@@ -91,7 +89,7 @@ export function PlanPicker({ initialPlan, flow }: PlanPickerProps): ReactElement
             );
           })}
         </View>
-        {!hasFullFooter && restoreSection}
+        {isShortScreen && restoreSection}
       </ScrollView>
       <View className="px-4 py-2">
         {selectedPlan === 'teams' && team && team.ownerId !== user.id && (
@@ -107,7 +105,7 @@ export function PlanPicker({ initialPlan, flow }: PlanPickerProps): ReactElement
           hasPrice={findPrice(selectedProductId) !== undefined}
           flow={flow}
         />
-        {hasFullFooter && restoreSection}
+        {!isShortScreen && restoreSection}
       </View>
     </>
   );

@@ -24,7 +24,6 @@ export function AccountSection(): ReactElement {
     <Card className="gap-3">
       <Pressable
         role="button"
-        aria-label={t('account.label', { name: user.displayName, email: user.email, plan })}
         accessibilityHint={t('account.hint')}
         onPress={() => navigation.navigate('Plans')}
         className="flex-row items-center gap-3 active:opacity-60"
