@@ -1,3 +1,4 @@
+import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { App } from './App';
 import { name as appName } from './app.json';
@@ -7,7 +8,7 @@ import { createNativeServices } from './src/native/native-services';
 const services = createNativeServices(APP_SETTINGS);
 
 function Root() {
-  return <App services={services} />;
+  return createElement(App, { services });
 }
 
 AppRegistry.registerComponent(appName, () => Root);

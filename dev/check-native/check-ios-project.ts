@@ -30,10 +30,10 @@ export function checkIosProject(): void {
 function checkProjectPaths(project: XcodeProject): void {
   for (const object of project.values()) {
     if (PBXFileReference.is(object) && object.props.sourceTree === '<group>') {
-      const filePath = object.getRealPath();
-      // `pod install` generates the Pods directory.
-      if (!filePath.startsWith(path.join(IOS_DIRECTORY, 'Pods'))) {
-        assertExists(filePath, 'project.pbxproj');
+      const { path: namedPath = '' } = object.props;
+      // `pod install` generates the target support files.
+      if (!namedPath.startsWith('Target Support Files/')) {
+        assertExists(path.join(IOS_DIRECTORY, namedPath), 'project.pbxproj');
       }
     }
   }

@@ -3,6 +3,7 @@ import { App } from '@sayline/app/App';
 import { name as appName } from '@sayline/app/app.json';
 import { APP_SETTINGS } from '@sayline/app/src/app-settings';
 import { createNativeServices } from '@sayline/app/src/native/native-services';
+import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { FakePurchasesService } from '../devices/fake-purchases-service';
 import { createScenario } from '../devices/scenario';
@@ -21,7 +22,7 @@ const services = {
 };
 
 function Root() {
-  return <App services={services} />;
+  return createElement(App, { services });
 }
 
 AppRegistry.registerComponent(appName, () => Root);

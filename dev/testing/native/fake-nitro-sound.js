@@ -1,3 +1,5 @@
+import { jest } from '@jest/globals';
+
 /** A react-native-nitro-sound instance whose listeners a test calls through `emit…`. */
 export function createFakeSound() {
   const sound = {

@@ -16,7 +16,10 @@
   <uses-permission android:name="android.permission.USE_FULL_SCREEN_INTENT" tools:node="remove" />
   <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
 
-  <!-- The React Native Gradle plugin sets usesCleartextTraffic: true in debug, false in release. -->
+  <!--
+    The React Native Gradle plugin sets usesCleartextTraffic: true in debug, false in release.
+    supportsRtl is off because the UI's languages are left to right; a transcript sets its own direction.
+  -->
   <application
     android:name=".MainApplication"
     android:allowBackup="false"
@@ -24,9 +27,10 @@
     android:fullBackupContent="false"
     android:icon="@mipmap/ic_launcher"
     android:label="@string/app_name"
-    android:supportsRtl="true"
+    android:supportsRtl="false"
     android:theme="@style/AppTheme"
-    android:usesCleartextTraffic="${usesCleartextTraffic}">
+    android:usesCleartextTraffic="${usesCleartextTraffic}"
+    tools:replace="android:supportsRtl">
 
     <activity
       android:name=".MainActivity"
