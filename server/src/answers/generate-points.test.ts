@@ -66,6 +66,19 @@ describe('merging', () => {
     expect(points).toEqual([{ text: 'Both', segmentIndexes: [3, 90] }]);
   });
 
+  it('keeps the action items when the model merges them into none', async () => {
+    const onPoints = ({ stage, lines }) =>
+      citeLines(lines.filter(line => stage === 'extract' && [3, 90].includes(line.index)));
+
+    const { points } = await generate(
+      { onPoints },
+      { ...SUMMARY, kind: 'action_items' },
+      createMeetingTexts(100),
+    );
+
+    expect(points.map(point => point.segmentIndexes)).toEqual([[3], [90]]);
+  });
+
   it('keeps every action item when they cannot fit in one request', async () => {
     const texts = createMeetingTexts(200);
     const task = { ...SUMMARY, kind: 'action_items' };

@@ -53,6 +53,10 @@ async function requestPoints(
 ): Promise<ModelPoint[][]> {
   const reply = await catchRecoverable(session.model.createPoints(request, session.signal));
   const points = reply && validatePoints(reply, request.lines);
+  // A merge may find that no fact answers a question, but it must not empty a preset's answer.
+  if (points?.length === 0 && request.stage === 'merge' && request.kind !== 'question') {
+    return [request.lines.map(({ index, text }) => ({ text, indexes: [index] }))];
+  }
   if (points) {
     return [points];
   }

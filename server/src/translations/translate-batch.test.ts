@@ -81,6 +81,25 @@ it('a model that never replies with JSON fails after a few requests', async () =
   ]);
 });
 
+it('a segment whose translation exceeds the reply is translated in smaller pieces', async () => {
+  const segments = createLines(['word '.repeat(150).trim()]);
+  const model = new ScriptedLanguageModel({
+    contextTokens: 4096,
+    onTranslation: ({ lines }) =>
+      lines[0].text.length > 300
+        ? { items: [], isCutOff: true }
+        : { items: lines, isCutOff: false },
+  });
+
+  const translations = await translateBatch(
+    createTestSession(model),
+    { ...TASK, segments },
+    segments,
+  );
+
+  expect(translations).toEqual(segments);
+});
+
 it('a request carries the neighbouring segments as context', async () => {
   const model = new ScriptedLanguageModel();
 

@@ -83,54 +83,63 @@ function acceptTranslations(reply: ListReply<IndexedText>, lines: IndexedText[])
     .filter(({ text }, position, expected) => text !== '' && expected[position + 1]?.text !== '');
 }
 
-/** Requests `lines`, then only what the reply lacks; a reply with nothing usable halves the request. */
-async function translateLines(
+async function requestTranslations(
   session: ModelSession,
   task: TranslationTask,
   lines: IndexedText[],
-  attempt = 1,
 ): Promise<IndexedText[]> {
   const request = createRequest(task, lines, session.model.contextTokens);
   const reply = await catchRecoverable(session.model.translateLines(request, session.signal));
-  const translations = reply ? acceptTranslations(reply, lines) : [];
+  return reply ? acceptTranslations(reply, lines) : [];
+}
 
-  if (translations.length === 0 && lines.length === 1) {
-    if (attempt < MAX_SINGLE_LINE_ATTEMPTS) {
-      return translateLines(session, task, lines, attempt + 1);
+/**
+ * Translates one segment, piece by piece when it exceeds the budget. Each further attempt halves
+ * the size of the pieces, because the target script can need more tokens than the reply has.
+ */
+async function translateSingleLine(
+  session: ModelSession,
+  task: TranslationTask,
+  line: IndexedText,
+  attempt = 1,
+): Promise<IndexedText> {
+  if (attempt > MAX_SINGLE_LINE_ATTEMPTS) {
+    throw new LanguageModelError('invalid_reply', `No usable translation of segment ${line.index}`);
+  }
+  const { lineTokens } = getTranslationBudget(session.model.contextTokens);
+  const texts: string[] = [];
+  for (const piece of splitLine(line, lineTokens / 2 ** (attempt - 1))) {
+    const [translation] = await requestTranslations(session, task, [piece]);
+    if (!translation) {
+      return translateSingleLine(session, task, line, attempt + 1);
     }
-    throw new LanguageModelError(
-      'invalid_reply',
-      `No usable translation after ${attempt} attempts`,
-    );
+    texts.push(translation.text);
+  }
+  return { index: line.index, text: texts.join(' ') };
+}
+
+/**
+ * Returns exactly one translation for each line of a batch from planBatches. It requests the batch,
+ * then only what the reply lacks; after a reply with nothing usable, it requests the halves.
+ */
+export async function translateBatch(
+  session: ModelSession,
+  task: TranslationTask,
+  lines: IndexedText[],
+): Promise<IndexedText[]> {
+  const [firstLine] = lines;
+  if (firstLine && lines.length === 1) {
+    return [await translateSingleLine(session, task, firstLine)];
   }
 
+  const translations = await requestTranslations(session, task, lines);
   const missingLines = lines.filter(
     line => !translations.some(({ index }) => index === line.index),
   );
   const remainingParts =
     translations.length === 0 ? splitInHalves(lines) : splitIntoConsecutiveRuns(missingLines);
   for (const part of remainingParts) {
-    translations.push(...(await translateLines(session, task, part)));
+    translations.push(...(await translateBatch(session, task, part)));
   }
   return translations.sort((first, second) => first.index - second.index);
-}
-
-/** Returns exactly one translation for each line of a batch from planBatches. */
-export async function translateBatch(
-  session: ModelSession,
-  task: TranslationTask,
-  batch: IndexedText[],
-): Promise<IndexedText[]> {
-  const [line] = batch;
-  if (!line || batch.length > 1) {
-    return translateLines(session, task, batch);
-  }
-
-  // A segment above the budget is a batch of its own, and is translated piece by piece.
-  const { lineTokens } = getTranslationBudget(session.model.contextTokens);
-  const pieces: IndexedText[] = [];
-  for (const piece of splitLine(line, lineTokens)) {
-    pieces.push(...(await translateLines(session, task, [piece])));
-  }
-  return [{ index: line.index, text: pieces.map(piece => piece.text).join(' ') }];
 }
