@@ -10,7 +10,7 @@ export const translationsMessages: typeof englishMessages = {
   ready: 'Die Übersetzung auf {{language}} ist fertig.',
   failed: {
     title: 'Übersetzung unterbrochen',
-    message: 'Was schon übersetzt ist, bleibt erhalten. Ein neuer Versuch macht dort weiter.',
+    message: 'Ein neuer Versuch macht an derselben Stelle weiter.',
   },
   updateFailed: 'Die letzten Korrekturen sind noch nicht übersetzt.',
   empty: {

@@ -4,11 +4,11 @@ export const translationsMessages = {
   sheet: { title: 'Translate to', description: 'This note is in {{language}}.' },
   pending: 'Translating into {{language}}…',
   updating: 'Updating the translation…',
-  pendingHint: 'You can leave this screen. The translation keeps going.',
+  pendingHint: 'It keeps going if you leave this screen.',
   ready: 'The translation into {{language}} is ready.',
   failed: {
     title: 'The translation stopped',
-    message: 'What was translated so far is kept, and Retry continues from there.',
+    message: 'Retry continues where it left off.',
   },
   updateFailed: 'The latest corrections aren’t translated yet.',
   empty: {

@@ -12,6 +12,7 @@ import { useAnswers } from '../../../database/hooks/use-library';
 import type { LocalNote } from '../../../database/types';
 import { useErrorMessage } from '../../../i18n/use-error-message';
 import { useHeaderCollapseHandler } from '../hooks/use-header-collapse';
+import { useIsShortScreen } from '../../../components/use-is-short-screen';
 import { AnswerItem } from './AnswerItem';
 import { PresetChips } from './PresetChips';
 import { QuestionComposer } from './QuestionComposer';
@@ -31,6 +32,7 @@ export function AiTab({ note, isOwner }: AiTabProps): ReactElement {
   const request = useOnlineAction('requestAnswer');
   const draft = useQuestionDraft(note.id);
   const onScroll = useHeaderCollapseHandler();
+  const isShortScreen = useIsShortScreen();
   const listRef = useRef<FlashListRef<AiAnswer>>(null);
 
   const params = { noteId: note.id };
@@ -65,7 +67,11 @@ export function AiTab({ note, isOwner }: AiTabProps): ReactElement {
       const state = unavailableReason ? (`unavailable.${unavailableReason}` as const) : 'empty';
       return (
         <ScrollView contentContainerClassName="grow" keyboardDismissMode="on-drag">
-          <EmptyState icon={Sparkles} title={t(`${state}.title`)} message={t(`${state}.message`)} />
+          <EmptyState
+            icon={isShortScreen ? undefined : Sparkles}
+            title={t(`${state}.title`)}
+            message={t(`${state}.message`)}
+          />
         </ScrollView>
       );
     }

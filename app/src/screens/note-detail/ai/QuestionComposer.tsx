@@ -61,7 +61,7 @@ export function QuestionComposer({
           enterKeyHint="send"
           onSubmitEditing={canSend ? onSend : undefined}
           className={joinClassNames(
-            'max-h-28 flex-1 rounded-[22px] bg-input-background px-4 py-3',
+            'max-h-[84px] flex-1 rounded-[22px] bg-input-background px-4 py-3',
             isDisabled && 'opacity-40',
           )}
         />

@@ -1,18 +1,14 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
 import { RowGroup } from '../../../components/RowGroup';
 import { SwitchRow } from '../../../components/SwitchRow';
 import type { TranslationSummary } from '../../../database/types';
-import { useErrorMessage } from '../../../i18n/use-error-message';
 import { useFormatters } from '../../../i18n/use-formatters';
 import { useCompletionAnnouncement } from '../ai/use-completion-announcement';
 import { TranslatedRows } from './TranslatedRows';
+import { TranslationFailure } from './TranslationFailure';
 import { TranslationProgress } from './TranslationProgress';
 
 interface TranslationViewProps {
@@ -29,12 +25,9 @@ export function TranslationView({
   onRetry,
 }: TranslationViewProps): ReactElement {
   const { t } = useTranslation(['translations', 'common']);
-  const getErrorMessage = useErrorMessage();
   const language = useFormatters().formatLanguageName(translation.targetLanguage);
   const [isOriginalShown, setIsOriginalShown] = useState(false);
   useCompletionAnnouncement(translation, t('ready', { language }));
-
-  const retryLabel = t('retry', { ns: 'common' });
 
   if (translation.segmentCount > 0) {
     const header = (
@@ -44,7 +37,7 @@ export function TranslationView({
           <Banner
             tone="warning"
             message={t('updateFailed')}
-            action={onRetry && { label: retryLabel, onPress: onRetry }}
+            action={onRetry && { label: t('retry', { ns: 'common' }), onPress: onRetry }}
           />
         )}
         <RowGroup>
@@ -67,15 +60,9 @@ export function TranslationView({
     );
   }
   return (
-    <ScrollView contentContainerClassName="grow">
+    <ScrollView contentContainerClassName="pb-4">
       {translation.status === 'failed' ? (
-        <EmptyState
-          icon={CircleAlert}
-          title={t('failed.title')}
-          message={`${getErrorMessage(translation.errorCode)} ${t('failed.message')}`}
-        >
-          {onRetry && <Button label={retryLabel} icon={RotateCw} onPress={onRetry} />}
-        </EmptyState>
+        <TranslationFailure errorCode={translation.errorCode} onRetry={onRetry} />
       ) : (
         <TranslationProgress
           label={t('pending', { language })}

@@ -94,6 +94,7 @@ it('disables Translate, with the reason, until the transcript is done', async ()
 
 it('disables Translate, with the reason, while offline', async () => {
   const { scenario } = await renderTranslationsTab({ translations: [FRENCH] });
+  await screen.findByText('Bonjour.');
 
   act(() => scenario.setState({ isOffline: true }));
 
