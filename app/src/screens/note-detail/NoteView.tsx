@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useIsKeyboardVisible } from '../../components/use-keyboard';
-import { useSegments } from '../../database/hooks/use-segments';
 import type { LocalNote } from '../../database/types';
 import { AiTab } from './ai/AiTab';
 import { Collapsible } from './components/Collapsible';
@@ -11,6 +10,7 @@ import { FindBar } from './components/FindBar';
 import { NoteHeader } from './components/NoteHeader';
 import { NoteToolbar } from './components/NoteToolbar';
 import { useNoteTrack } from './hooks/use-note-track';
+import { useTranscript } from './hooks/use-transcript';
 import { useNoteViewState, useNoteViewStore } from './NoteViewProvider';
 import { PlayerBar } from './player/PlayerBar';
 import { NoteSheets, type NoteSheetName } from './sheets/NoteSheets';
@@ -38,7 +38,7 @@ export function NoteView(props: NoteViewProps): ReactElement {
   const { t } = useTranslation('note');
   const [tab, setTab] = useState(getInitialTab(props));
   const [openSheet, setOpenSheet] = useState<NoteSheetName | null>(null);
-  const { segments, isLoading } = useSegments(note.id);
+  const segments = useTranscript(note.id);
   const viewStore = useNoteViewStore();
   const isFinding = useNoteViewState(state => state.findRequest !== null);
   const isHeaderCollapsed = useNoteViewState(state => state.isHeaderCollapsed);
@@ -89,7 +89,6 @@ export function NoteView(props: NoteViewProps): ReactElement {
           <TranscriptTab
             note={note}
             segments={segments}
-            isLoading={isLoading}
             hasTimestamps={tab === 'timestamps'}
             onRetranscribe={() => setOpenSheet('retranscribe')}
           />

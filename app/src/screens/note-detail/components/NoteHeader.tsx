@@ -10,7 +10,7 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import type { LocalNote } from '../../../database/types';
 import { useFormatters } from '../../../i18n/use-formatters';
-import { useIsShortScreen } from '../hooks/use-is-short-screen';
+import { useIsShortScreen } from '../../../components/use-is-short-screen';
 import type { NoteSheetName } from '../sheets/NoteSheets';
 import { TagSummary } from './TagSummary';
 

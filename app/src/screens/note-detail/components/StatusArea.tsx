@@ -17,6 +17,8 @@ import { useAccount, useActions } from '../../../session/use-session';
 import type { NotePhase } from '../hooks/use-note-phase';
 import { StatusCard } from './StatusCard';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const PHASE_ICONS = {
   offline: CloudOff,
   waitingForWifi: Wifi,
@@ -65,7 +67,9 @@ export function StatusArea({ note, phase, onRetranscribe }: StatusAreaProps): Re
       return (
         <PlanPromptCard
           title={t('status.held.title')}
-          message={t('status.held.message', { date: formatDate(user.usageResetsAt) })}
+          message={t('status.held.message', {
+            date: formatDate(user.usageResetsAt).replace(/ /g, NO_BREAK_SPACE),
+          })}
         />
       );
     case 'failed': {

@@ -29,12 +29,12 @@ it('shows the elapsed and the remaining time', async () => {
 
 it('renders nothing for a playback tick within the same second and segment', async () => {
   const onRender = jest.fn();
-  const component = props => (
+  const ProfiledScreen = props => (
     <Profiler id="note" onRender={onRender}>
       <NoteDetailScreen {...props} />
     </Profiler>
   );
-  const audioPlayer = await startPlayback({ component });
+  const audioPlayer = await startPlayback({ component: ProfiledScreen });
   act(() => audioPlayer.advanceTo(1000));
   onRender.mockClear();
 

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { useBottomInset } from '../../../components/use-keyboard';
 import type { LocalNote } from '../../../database/types';
-import { useIsShortScreen } from '../hooks/use-is-short-screen';
+import { useIsShortScreen } from '../../../components/use-is-short-screen';
 import { PlaybackNotice } from './PlaybackNotice';
 import { BookmarkButton, PlayButton, SkipButton, SpeedButton } from './PlayerButtons';
 import { Scrubber } from './Scrubber';

@@ -5,7 +5,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Text as NativeText, Pressable, View } from 'react-native';
 import { isPlaybackActive } from '../../../audio/player/player-state';
 import { usePlayer, usePlayerState } from '../../../audio/player/PlayerProvider';
 import { Icon } from '../../../components/Icon';
@@ -59,16 +59,15 @@ export function SkipButton({
       onPress={() => skip(direction)}
       className="h-11 w-11 items-center justify-center active:opacity-60"
     >
-      <Icon icon={direction === 'back' ? RotateCcw : RotateCw} size={30} />
+      <Icon icon={direction === 'back' ? RotateCcw : RotateCw} size={28} />
       <View className="absolute inset-0 items-center justify-center">
-        <Text
-          variant="caption"
-          weight="semibold"
-          maxFontSizeMultiplier={1}
-          style={styles.skipSeconds}
+        {/* Part of the icon, so it keeps its size when text is scaled. */}
+        <NativeText
+          allowFontScaling={false}
+          className="font-sans text-[9px] font-bold text-foreground"
         >
           {SKIP_SEC}
-        </Text>
+        </NativeText>
       </View>
     </Pressable>
   );
@@ -123,5 +122,3 @@ export function BookmarkButton({ note }: { note: LocalNote }): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({ skipSeconds: { fontSize: 9, lineHeight: 12 } });

@@ -33,7 +33,7 @@ function getMarkerPercents(bookmarks: readonly Bookmark[], durationMs: number): 
 }
 
 /** Playback and dragging move it through shared values, without a React render. */
-export const ScrubberTrack = memo(function ScrubberTrack({
+export const ScrubberTrack = memo(function ScrubberTrackView({
   noteId,
   durationMs,
   peaks,

@@ -26,6 +26,7 @@ export function FollowButton({ noteId, onPress }: FollowButtonProps): ReactEleme
           label={t('transcript.follow')}
           icon={LocateFixed}
           variant="surface"
+          className="border border-separator"
           size="small"
           isPill
           onPress={onPress}

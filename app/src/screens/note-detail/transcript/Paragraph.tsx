@@ -7,9 +7,16 @@ import { usePlayer } from '../../../audio/player/PlayerProvider';
 import { Chip } from '../../../components/Chip';
 import { HighlightedText } from '../../../components/HighlightedText';
 import { Text } from '../../../components/Text';
-import type { Block } from './blocks';
+import type { Block, TimedRow } from './blocks';
 import { useCurrentRowIndex } from './use-current-row';
 import { getRowHighlight, type FindMatches } from './use-find-matches';
+
+const FULL_WIDTH_PUNCTUATION_END = /[。、，！？；：」』]$/;
+
+/** Chinese and Japanese punctuation includes its own spacing. */
+function getSeparatorAfter(row: TimedRow | undefined): string {
+  return !row || FULL_WIDTH_PUNCTUATION_END.test(row.text) ? '' : ' ';
+}
 
 interface ParagraphProps {
   noteId: string;
@@ -20,7 +27,7 @@ interface ParagraphProps {
 }
 
 /** Selectable text. A tap on a sentence seeks without starting playback, so reading stays silent. */
-export const Paragraph = memo(function Paragraph({
+export const Paragraph = memo(function ParagraphView({
   noteId,
   block,
   language,
@@ -37,7 +44,7 @@ export const Paragraph = memo(function Paragraph({
       <Text variant="transcript" language={language} selectable>
         {block.rows.map((row, index) => (
           <Fragment key={row.index}>
-            {index > 0 && ' '}
+            {getSeparatorAfter(block.rows[index - 1])}
             <HighlightedText
               {...getRowHighlight(findMatches, row)}
               text={row.text}

@@ -32,7 +32,7 @@ interface TimedListRowProps extends RowActions {
   activeRangeIndex: number;
 }
 
-export const TimedListRow = memo(function TimedListRow({
+export const TimedListRow = memo(function TimedListRowView({
   noteId,
   block,
   language,

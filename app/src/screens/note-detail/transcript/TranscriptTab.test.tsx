@@ -16,6 +16,12 @@ describe('the transcript', () => {
     expect(await screen.findByText('One. Two.')).toHaveProp('selectable', true);
   });
 
+  it('puts no space between Chinese sentences', async () => {
+    await renderNoteDetail({ note: { languageDetected: 'zh' }, segments: ['早上好。', '请坐。'] });
+
+    expect(await screen.findByText('早上好。请坐。')).toBeOnTheScreen();
+  });
+
   it('sets Arabic right to left', async () => {
     await renderNoteDetail({ note: { languageDetected: 'ar' }, segments: ['صباح الخير'] });
 

@@ -17,7 +17,6 @@ import { TimedList } from './TimedList';
 interface TranscriptTabProps {
   note: LocalNote;
   segments: readonly TimedRow[];
-  isLoading: boolean;
   hasTimestamps: boolean;
   onRetranscribe(): void;
 }
@@ -26,7 +25,6 @@ interface TranscriptTabProps {
 export function TranscriptTab({
   note,
   segments,
-  isLoading,
   hasTimestamps,
   onRetranscribe,
 }: TranscriptTabProps): ReactElement {
@@ -45,12 +43,11 @@ export function TranscriptTab({
 
   const hasNoSpeech = phase === 'done' && note.segmentCount === 0;
   const isTextExpected =
-    isLoading ||
     segments.length < note.segmentCount ||
     phase === 'uploading' ||
     phase === 'queued' ||
     phase === 'transcribing';
-  const footer = isTextExpected && !hasNoSpeech ? <TranscriptSkeleton /> : null;
+  const footer = isTextExpected ? <TranscriptSkeleton /> : null;
   const header =
     phase === 'done' ? null : (
       <View className="px-4 pb-2 pt-1">

@@ -8,6 +8,7 @@ const SCROLL_SETTLE_MS = 400;
 export interface BlockScroller {
   listRef: RefObject<FlashListRef<Block> | null>;
   scrollToPosition(positionMs: number, isAnimated: boolean): Promise<void>;
+  /** False for the first and last visible block too, which can be cut off. */
   isPositionVisible(positionMs: number): boolean;
   /** The `index` of the row at `positionMs`. */
   getRowIndexAt(positionMs: number): number | undefined;
@@ -42,7 +43,7 @@ export function useBlockScroller(blocks: readonly Block[]): BlockScroller {
       isPositionVisible(positionMs) {
         const index = findIndexAt(blocks, positionMs);
         const range = listRef.current?.computeVisibleIndices();
-        return range !== undefined && range.startIndex <= index && index <= range.endIndex;
+        return range !== undefined && range.startIndex < index && index < range.endIndex;
       },
       getRowIndexAt(positionMs) {
         const rows = blocks[findIndexAt(blocks, positionMs)]?.rows ?? [];
