@@ -4,6 +4,7 @@ import { runFfmpeg, streamFfmpeg, type FfmpegCommand } from './ffmpeg';
 import {
   BYTES_PER_SAMPLE,
   convertBytesToSamples,
+  measureLevels,
   mixToMono,
   SAMPLE_RATE,
   SAMPLES_PER_MS,
@@ -12,6 +13,9 @@ import { withTemporaryDirectory } from './temporary-directory';
 
 const FILE_TIMEOUT_MS = 30 * 60_000;
 const CLIPS_TIMEOUT_MS = 30_000;
+
+/** Enough for a waveform: most of the energy of speech is below 2 kHz. */
+const LEVEL_SAMPLE_RATE = 4000;
 
 /** Stereo, because ffmpeg's own downmix cancels channels in opposite phase. */
 const CHANNEL_COUNT = 2;
@@ -26,10 +30,7 @@ export interface AdtsClip {
   durationMs: number;
 }
 
-export interface WindowOptions extends Pick<FfmpegCommand, 'signal' | 'isBackground'> {
-  durationMs: number;
-  overlapMs: number;
-}
+type RunOptions = Pick<FfmpegCommand, 'signal' | 'isBackground'>;
 
 /**
  * Decodes a file as a stream, and yields mono windows of `durationMs` that each start `overlapMs`
@@ -37,32 +38,62 @@ export interface WindowOptions extends Pick<FfmpegCommand, 'signal' | 'isBackgro
  */
 export async function* decodeFileWindows(
   filePath: string,
-  { durationMs, overlapMs, ...options }: WindowOptions,
+  { durationMs, overlapMs, ...options }: RunOptions & { durationMs: number; overlapMs: number },
 ): AsyncGenerator<Int16Array> {
-  const window = Buffer.alloc(durationMs * BYTES_PER_MS);
-  let byteCount = 0;
-  let repeatedByteCount = 0;
+  const stream = decodeFile(filePath, SAMPLE_RATE, options);
+  const windows = readWindows(stream, durationMs * BYTES_PER_MS, overlapMs * BYTES_PER_MS);
+  for await (const stereoSamples of windows) {
+    yield mixToMono(stereoSamples);
+  }
+}
 
-  const command = {
+/** Returns the level of each LEVEL_WINDOW_MS of a file, over both channels. */
+export async function measureFileLevels(filePath: string, options: RunOptions): Promise<number[]> {
+  const samplesPerSecond = LEVEL_SAMPLE_RATE * CHANNEL_COUNT;
+  const stream = decodeFile(filePath, LEVEL_SAMPLE_RATE, options);
+  const levels: number[] = [];
+  for await (const samples of readWindows(stream, samplesPerSecond * BYTES_PER_SAMPLE, 0)) {
+    levels.push(...measureLevels(samples, samplesPerSecond / 1000));
+  }
+  return levels;
+}
+
+function decodeFile(
+  filePath: string,
+  sampleRate: number,
+  options: RunOptions,
+): AsyncGenerator<Buffer> {
+  return streamFfmpeg({
     inputPaths: [filePath],
-    outputArguments: [...DECODER_ARGUMENTS, ...buildOutputArguments(0, 'pipe:1')],
+    outputArguments: [...DECODER_ARGUMENTS, ...buildOutputArguments(0, sampleRate, 'pipe:1')],
     timeoutMs: FILE_TIMEOUT_MS,
     ...options,
-  };
-  for await (const bytes of streamFfmpeg(command)) {
+  });
+}
+
+/** Each window is valid only until the next one is requested, because all share one buffer. */
+async function* readWindows(
+  stream: AsyncIterable<Buffer>,
+  windowByteCount: number,
+  overlapByteCount: number,
+): AsyncGenerator<Int16Array> {
+  const window = Buffer.alloc(windowByteCount);
+  let byteCount = 0;
+  let repeatedByteCount = 0;
+  for await (const bytes of stream) {
     for (let offset = 0; offset < bytes.length;) {
       const copiedByteCount = bytes.copy(window, byteCount, offset);
       offset += copiedByteCount;
       byteCount += copiedByteCount;
-      if (byteCount === window.length) {
-        yield mixToMono(convertBytesToSamples(window));
-        repeatedByteCount = window.copy(window, 0, window.length - overlapMs * BYTES_PER_MS);
+      if (byteCount === windowByteCount) {
+        yield convertBytesToSamples(window);
+        repeatedByteCount = window.copy(window, 0, windowByteCount - overlapByteCount);
         byteCount = repeatedByteCount;
       }
     }
   }
   if (byteCount > repeatedByteCount) {
-    yield mixToMono(convertBytesToSamples(window.subarray(0, byteCount)));
+    yield convertBytesToSamples(window.subarray(0, byteCount));
   }
 }
 
@@ -80,7 +111,9 @@ export function decodeAdtsClips(clips: AdtsClip[]): Promise<Int16Array[]> {
       inputFormat: 'aac',
       outputArguments: [
         ...DECODER_ARGUMENTS,
-        ...tasks.flatMap((task, index) => buildOutputArguments(index, task.outputPath)),
+        ...tasks.flatMap((task, index) =>
+          buildOutputArguments(index, SAMPLE_RATE, task.outputPath),
+        ),
       ],
       timeoutMs: CLIPS_TIMEOUT_MS,
     });
@@ -95,9 +128,9 @@ export function decodeAdtsClips(clips: AdtsClip[]): Promise<Int16Array[]> {
   });
 }
 
-function buildOutputArguments(inputIndex: number, output: string): string[] {
+function buildOutputArguments(inputIndex: number, sampleRate: number, output: string): string[] {
   return [
-    ...['-map', `${inputIndex}:a:0`, '-ac', String(CHANNEL_COUNT), '-ar', String(SAMPLE_RATE)],
+    ...['-map', `${inputIndex}:a:0`, '-ac', String(CHANNEL_COUNT), '-ar', String(sampleRate)],
     ...['-flush_packets', '0', '-f', 's16le', output],
   ];
 }

@@ -8,6 +8,8 @@ export const LEVEL_WINDOW_MS = 100;
 
 /** An RMS amplitude of -65 dBFS: about 10 dB below a speaker at the far end of a hall. */
 const SILENCE_LEVEL = 18;
+/** Every nth sample is enough to compare the channels. A prime avoids locking onto a tone. */
+const CHANNEL_ANALYSIS_STRIDE = 11;
 const OPPOSITE_PHASE_CORRELATION = -0.5;
 /** A channel with less than this fraction of the other's energy (-40 dB) counts as unused. */
 const UNUSED_CHANNEL_ENERGY_RATIO = 1e-4;
@@ -20,15 +22,19 @@ export function convertSamplesToBytes(samples: Int16Array): Buffer {
   return Buffer.from(samples.buffer, samples.byteOffset, samples.byteLength);
 }
 
-/** Copies `bytes`, because an Int16Array cannot view a buffer at an odd offset. */
+/** The result shares memory with `bytes`, unless they start at an odd offset. */
 export function convertBytesToSamples(bytes: Uint8Array): Int16Array {
-  const sampleCount = Math.floor(bytes.length / BYTES_PER_SAMPLE);
-  return new Int16Array(new Uint8Array(bytes).buffer, 0, sampleCount);
+  const { buffer, byteOffset } =
+    bytes.byteOffset % BYTES_PER_SAMPLE === 0 ? bytes : new Uint8Array(bytes);
+  return new Int16Array(buffer, byteOffset, Math.floor(bytes.length / BYTES_PER_SAMPLE));
 }
 
 /** Returns the RMS amplitude of each LEVEL_WINDOW_MS of `samples`. */
-export function measureLevels(samples: Int16Array): number[] {
-  const windowSampleCount = LEVEL_WINDOW_MS * SAMPLES_PER_MS;
+export function measureLevels(
+  samples: Int16Array,
+  samplesPerMs: number = SAMPLES_PER_MS,
+): number[] {
+  const windowSampleCount = LEVEL_WINDOW_MS * samplesPerMs;
   const levels: number[] = [];
   for (let start = 0; start < samples.length; start += windowSampleCount) {
     const end = Math.min(start + windowSampleCount, samples.length);
@@ -65,7 +71,7 @@ function chooseChannelWeights(stereoSamples: Int16Array): [left: number, right: 
   let leftEnergy = 0;
   let rightEnergy = 0;
   let productSum = 0;
-  for (let index = 0; index < stereoSamples.length; index += 2) {
+  for (let index = 0; index < stereoSamples.length; index += 2 * CHANNEL_ANALYSIS_STRIDE) {
     const left = stereoSamples[index] ?? 0;
     const right = stereoSamples[index + 1] ?? 0;
     leftEnergy += left * left;

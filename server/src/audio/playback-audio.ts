@@ -2,17 +2,17 @@ import { join } from 'node:path';
 import { WAVEFORM_PEAK_COUNT } from '@sayline/contracts';
 import { z } from 'zod';
 import { ignoreAudioError } from './audio-error';
-import { decodeFileWindows } from './decode-audio';
+import { measureFileLevels } from './decode-audio';
 import { runFfmpeg } from './ffmpeg';
-import { LEVEL_WINDOW_MS, measureLevels } from './pcm';
+import { LEVEL_WINDOW_MS } from './pcm';
 
 const PROBE_TIMEOUT_MS = 30_000;
 const CONVERSION_TIMEOUT_MS = 45 * 60_000;
 const MAX_SAMPLE_RATE = 48_000;
 const BIT_RATE_PER_CHANNEL = 48_000;
 const PLAYABLE_AAC_PROFILES = ['LC', 'HE-AAC', 'HE-AACv2'];
-/** A copy that is shorter than its source by more than this has lost audio. */
-const MAX_MISSING_DURATION_MS = 1000;
+/** A larger error means that a copy has lost audio, or that the sample rate changes midway. */
+const MAX_DURATION_ERROR_MS = 1000;
 const MAX_PEAK = 255;
 /** Longer audio is converted at a low CPU priority. */
 const MAX_FOREGROUND_DURATION_MS = 15 * 60_000;
@@ -56,7 +56,8 @@ export async function createPlaybackAudio(source: PlaybackSource): Promise<Playb
   const stream = await probeAudioStream(source.filePath);
   const copy = getCopyConversion(stream);
   const copiedAudio = copy && (await convertAudio(source, copy).catch(ignoreAudioError));
-  return copiedAudio && copiedAudio.durationMs >= source.durationMs - MAX_MISSING_DURATION_MS
+  return copiedAudio &&
+    Math.abs(copiedAudio.durationMs - source.durationMs) <= MAX_DURATION_ERROR_MS
     ? copiedAudio
     : convertAudio(source, getAacConversion(stream));
 }
@@ -114,11 +115,7 @@ async function convertAudio(
     ...options,
   });
 
-  const levels: number[] = [];
-  const windowOptions = { durationMs: 30_000, overlapMs: 0, ...options };
-  for await (const samples of decodeFileWindows(filePath, windowOptions)) {
-    levels.push(...measureLevels(samples));
-  }
+  const levels = await measureFileLevels(filePath, options);
   const durationMs = levels.length * LEVEL_WINDOW_MS;
   return { filePath, extension, durationMs, peaks: calculatePeaks(levels) };
 }

@@ -1,4 +1,3 @@
-import { buffer } from 'node:stream/consumers';
 import { AUTO_LANGUAGE } from '@sayline/contracts';
 import { and, eq, gte, isNotNull, isNull, ne, type SQL } from 'drizzle-orm';
 import { convertBytesToSamples } from '../audio/pcm';
@@ -163,9 +162,11 @@ async function loadSamples(
   noteId: string,
   { index, samplesKey }: ChunkRow,
 ): Promise<Int16Array> {
-  return samplesKey === null
-    ? decodeAdtsChunk(context, noteId, index)
-    : convertBytesToSamples(await buffer(await context.storage.readObject(samplesKey)));
+  if (samplesKey === null) {
+    return decodeAdtsChunk(context, noteId, index);
+  }
+  const stream = await context.storage.readObject(samplesKey);
+  return convertBytesToSamples(Buffer.concat(await stream.toArray()));
 }
 
 /**
