@@ -69,3 +69,23 @@ test('the list has no serious accessibility violation', async ({ phone, page }) 
 
   expect(await findAccessibilityViolations(page)).toEqual([]);
 });
+
+test('scrolling loads further pages, down to the oldest note', async ({
+  phone,
+  page,
+  server,
+  user,
+}) => {
+  for (let age = 1; age <= 45; age += 1) {
+    const createdAt = new Date(Date.now() - age * 60_000);
+    const note = { ownerId: user.id, title: `Lecture ${age}`, createdAt, segments: ['Hello.'] };
+    await insertDoneNote(server.context, note);
+  }
+  await phone.restart();
+  await phone.getNoteCard('Lecture 1').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(phone.getNoteCard('Lecture 45')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});

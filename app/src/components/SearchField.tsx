@@ -7,15 +7,22 @@ import { joinClassNames } from './class-names';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input, type InputProps } from './Input';
+import { Spinner } from './Spinner';
 
 interface SearchFieldProps extends Omit<InputProps, 'aria-label'> {
   /** Shown as the placeholder too. */
   label: string;
   value: string;
   onChangeText(text: string): void;
+  isLoading?: boolean;
 }
 
-export function SearchField({ label, className, ...inputProps }: SearchFieldProps): ReactElement {
+export function SearchField({
+  label,
+  isLoading = false,
+  className,
+  ...inputProps
+}: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View
@@ -24,7 +31,7 @@ export function SearchField({ label, className, ...inputProps }: SearchFieldProp
         className,
       )}
     >
-      <Icon icon={Search} color="muted-foreground" size={19} />
+      {isLoading ? <Spinner /> : <Icon icon={Search} color="muted-foreground" />}
       <Input
         role="searchbox"
         aria-label={label}

@@ -1,5 +1,5 @@
 import { renderScreen } from '@sayline/dev/testing/app/render-screen';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { ApiError } from '../api/api-error';
 import { TextPromptSheet } from './TextPromptSheet';
 
@@ -20,7 +20,7 @@ async function renderPrompt(typedText, onSubmit = jest.fn(async () => {})) {
 }
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('submits the normalized text and closes', async () => {

@@ -74,6 +74,7 @@ export function NotesScreen(): ReactElement {
             value={filter.query}
             onChangeText={filter.setQuery}
             maxLength={MAX_SEARCH_QUERY_LENGTH}
+            isLoading={list.isSearchPending}
             className="mx-4"
           />
           <TagFilter filter={filter} />

@@ -16,10 +16,13 @@ import { TranscriptIllustration } from './components/TranscriptIllustration';
 /** Below this height, at the default text size, the illustration would be cut off. */
 const MIN_ILLUSTRATED_WINDOW_HEIGHT = 740;
 
+/** Below this width, the headline would wrap. */
+const MIN_DISPLAY_WINDOW_WIDTH = 360;
+
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation(['welcome', 'common']);
   const getErrorMessage = useErrorMessage();
-  const { height, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const isExpired = useSession().status === 'expired';
   const signIn = useMutation({ mutationFn: useSessionActions().signIn });
   const hasIllustration = !isExpired && height / fontScale >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
@@ -29,7 +32,11 @@ export function WelcomeScreen(): ReactElement {
       <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow px-6 pb-3">
         <View className="grow justify-center py-6">
           <Logo />
-          <Text role="heading" variant="display" className="mt-6">
+          <Text
+            role="heading"
+            variant={width >= MIN_DISPLAY_WINDOW_WIDTH ? 'display' : 'screenTitle'}
+            className="mt-6"
+          >
             {isExpired ? t('expiredHeadline') : t('headline')}
           </Text>
           <Text variant="transcript" color="muted-foreground" className="mt-3">

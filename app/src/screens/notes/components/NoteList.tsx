@@ -2,7 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useRefreshControl } from '../../../components/use-refresh-control';
 import type { LocalNote } from '../../../database/types';
@@ -61,23 +61,8 @@ export function NoteList({
     }
   }
 
-  const scrollProps = {
-    keyboardDismissMode: 'on-drag',
-    keyboardShouldPersistTaps: 'handled',
-    refreshControl,
-  } as const;
-
-  if (!items?.length) {
-    return (
-      <ScrollView {...scrollProps} contentContainerStyle={styles.placeholderContent}>
-        {header}
-        {placeholder}
-      </ScrollView>
-    );
-  }
   return (
     <FlashList
-      {...scrollProps}
       ref={listRef}
       data={items}
       extraData={today}
@@ -87,8 +72,12 @@ export function NoteList({
       onEndReached={loadMore}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={CONTENT_POSITION}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
       ListHeaderComponent={header}
-      contentContainerStyle={styles.listContent}
+      ListEmptyComponent={placeholder}
+      contentContainerStyle={items?.length ? styles.listContent : styles.placeholderContent}
     />
   );
 }

@@ -55,7 +55,7 @@ export const SearchResultCard = memo(function SearchResultCardView({
         role="button"
         aria-label={note.title}
         onPress={() => openNote(snippets[0])}
-        className="min-h-11 justify-center py-1 active:opacity-60"
+        className="min-h-11 justify-center py-2 active:opacity-60"
       >
         <HighlightedText variant="headline" text={note.title} ranges={titleRanges} />
       </Pressable>

@@ -16,6 +16,8 @@ export type NoteListItem = { key: string } & (
 export interface NoteListState {
   /** Undefined while the first page loads, from the database or from the server. */
   items: NoteListItem[] | undefined;
+  /** True until a search has its first results. `items` are the unsearched notes meanwhile. */
+  isSearchPending: boolean;
   loadMore(): void;
 }
 
@@ -60,6 +62,7 @@ export function useNoteList({ query, isSearching, selectedTagIds }: NoteFilter):
 
   return {
     items: isAwaitingFirstSync ? undefined : items,
+    isSearchPending: isSearching && !results,
     loadMore: isSearching ? search.loadMore : loadMoreNotes,
   };
 }
