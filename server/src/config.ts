@@ -39,6 +39,7 @@ export const speechConfigSchema = z.object({
   SPEECH_BASE_URL: modelServerUrlSchema,
   SPEECH_MODEL: z.string(),
   SPEECH_API_KEY: z.string().optional(),
+  SPEECH_TIMEOUT_SEC: positiveIntegerSchema.optional(),
 });
 
 export const languageModelConfigSchema = z.object({

@@ -13,6 +13,7 @@ export function createHttpSpeechRecognizer(environment: Environment): HttpSpeech
     baseUrl: config.SPEECH_BASE_URL,
     model: config.SPEECH_MODEL,
     apiKey: config.SPEECH_API_KEY,
+    timeoutMs: config.SPEECH_TIMEOUT_SEC && config.SPEECH_TIMEOUT_SEC * 1000,
   });
 }
 
