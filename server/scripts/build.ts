@@ -1,56 +1,10 @@
-import { cp, readFile, rm, writeFile } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { build } from 'esbuild';
+import { buildServer } from './build-server';
 
-const serverDirectory = fileURLToPath(new URL('..', import.meta.url));
-const outputDirectory = path.join(serverDirectory, 'dist');
-
-interface Manifest {
-  version: string;
-  dependencies: Record<string, string>;
-}
-
-const manifest: Manifest = JSON.parse(
-  await readFile(path.join(serverDirectory, 'package.json'), 'utf8'),
-);
-// The contracts workspace is compiled into the bundles; everything else is installed beside them.
-const dependencies = Object.fromEntries(
-  Object.entries(manifest.dependencies).filter(([name]) => name !== '@sayline/contracts'),
-);
+const outputDirectory = fileURLToPath(new URL('../dist', import.meta.url));
 
 await rm(outputDirectory, { recursive: true, force: true });
-await build({
-  absWorkingDir: serverDirectory,
-  entryPoints: ['src/api.ts', 'src/worker.ts'],
-  outdir: path.join(outputDirectory, 'src'),
-  bundle: true,
-  platform: 'node',
-  format: 'esm',
-  target: 'node20',
-  sourcemap: true,
-  external: Object.keys(dependencies),
-});
-await cp(path.join(serverDirectory, 'migrations'), path.join(outputDirectory, 'migrations'), {
-  recursive: true,
-});
-await writeFile(
-  path.join(outputDirectory, 'package.json'),
-  JSON.stringify(
-    {
-      name: 'sayline-server',
-      version: manifest.version,
-      private: true,
-      type: 'module',
-      dependencies,
-    },
-    null,
-    2,
-  ),
-);
-// `npm install` keeps the locked version of each dependency and drops the other entries.
-await cp(
-  path.join(serverDirectory, '../package-lock.json'),
-  path.join(outputDirectory, 'package-lock.json'),
-);
+await buildServer(outputDirectory);
 console.log(`Built ${path.relative(process.cwd(), outputDirectory)}`);
