@@ -21,6 +21,11 @@ async function startServer(status, responseBody) {
   return { api, requests, onUnauthenticated };
 }
 
+// The shared Jest set-up scripts the adapter; these tests need real requests to their own server.
+beforeEach(() => {
+  axios.defaults.adapter = 'http';
+});
+
 afterEach(() => {
   server?.close();
   jest.restoreAllMocks();
