@@ -23,7 +23,7 @@ export const aiMessages: typeof englishMessages = {
     message: '„{{name}}“ wird aus dieser Notiz entfernt. Aufnahme und Transkript bleiben erhalten.',
   },
   question: {
-    label: 'Frage zu dieser Notiz',
+    label: 'Frage stellen',
     send: 'Frage senden',
     count: '{{current, number}} / {{max, number}}',
     tooLong: 'Kürze deine Frage auf {{max, number}} Zeichen.',
@@ -48,7 +48,7 @@ export const aiMessages: typeof englishMessages = {
     },
     offline: {
       title: 'Du bist offline',
-      message: 'Fragen an die KI brauchen eine Verbindung. Gespeicherte Antworten bleiben lesbar.',
+      message: 'Fragen brauchen eine Verbindung.',
     },
   },
 };

@@ -45,7 +45,7 @@ export const aiMessages = {
     },
     offline: {
       title: 'You’re offline',
-      message: 'Asking the AI needs a connection. Saved answers stay readable.',
+      message: 'Asking the AI needs a connection.',
     },
   },
 };

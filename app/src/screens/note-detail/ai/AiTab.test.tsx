@@ -36,7 +36,8 @@ async function renderAiTab({ note = {}, answers = [], segments = ['One.', 'Two.'
   return services;
 }
 
-function typeQuestion(text) {
+async function typeQuestion(text) {
+  await screen.findByText('Ask this recording');
   fireEvent.changeText(screen.getByLabelText('Ask about this note'), text);
 }
 
@@ -107,7 +108,7 @@ describe('the question field', () => {
   ])('%s', async (_, text, canSend) => {
     await renderAiTab();
 
-    typeQuestion(text);
+    await typeQuestion(text);
 
     expect(
       screen.getByRole('button', { name: 'Send question', disabled: !canSend }),
@@ -116,7 +117,7 @@ describe('the question field', () => {
 
   it('keeps its text while another tab is open', async () => {
     await renderAiTab();
-    typeQuestion('Who pays?');
+    await typeQuestion('Who pays?');
 
     await openTab('Timestamps');
     await openTab('AI');

@@ -19,7 +19,10 @@ export function PointRow({ point, marker, onPlayFrom }: PointRowProps): ReactEle
     <View className={joinClassNames('items-start gap-3', rowClassName)}>
       {marker}
       <View
-        className={joinClassNames('shrink grow flex-wrap gap-x-1.5 gap-y-1 py-3', rowClassName)}
+        className={joinClassNames(
+          'shrink grow flex-wrap items-center gap-x-1.5 gap-y-1 py-3',
+          rowClassName,
+        )}
       >
         <AnswerText
           text={point.text}
