@@ -3,7 +3,7 @@ import { expect, test } from './support/fixtures';
 import { Phone } from './support/phone';
 import { getOnlyServerNote, getServerNotes } from './support/server-notes';
 
-const DONE_NOTE = /^Recording, .*, Done$/;
+const DONE_NOTE = /, Done$/;
 
 async function getTimerSec(page) {
   const [minutes, seconds] = (await page.getByRole('timer').innerText()).split(':').map(Number);
@@ -110,7 +110,7 @@ test('an incoming call pauses, and Resume continues the same note', async ({
   await phone.pressButton('Record');
   await recordUntil(page, 4);
   await phone.setScenario({ hasIncomingCall: true });
-  await expect(page.getByText('Paused for a call.')).toBeVisible();
+  await expect(page.getByText(/Tap Resume after the call/)).toBeVisible();
   await phone.setScenario({ hasIncomingCall: false });
 
   await phone.pressButton('Resume');

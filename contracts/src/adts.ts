@@ -31,9 +31,7 @@ export interface AdtsScan {
   hasInvalidHeader: boolean;
 }
 
-/* eslint-disable no-bitwise -- the header consists of bit fields (ISO/IEC 13818-7, section 6.2) */
-
-/** Returns null when `bytes` holds no complete, valid header at `byteOffset`. */
+/** Null when `bytes` holds no complete, valid header (ISO/IEC 13818-7) at `byteOffset`. */
 export function parseAdtsHeader(bytes: Uint8Array, byteOffset: number = 0): AdtsHeader | null {
   if (byteOffset + ADTS_HEADER_BYTE_COUNT > bytes.length) {
     return null;
@@ -56,8 +54,6 @@ export function parseAdtsHeader(bytes: Uint8Array, byteOffset: number = 0): Adts
     channelCount: channelConfiguration === 7 ? 8 : channelConfiguration,
   };
 }
-
-/* eslint-enable no-bitwise */
 
 /** Lists the whole frames at the start of `bytes`, which must begin on a frame boundary. */
 export function scanAdtsFrames(bytes: Uint8Array): AdtsScan {
