@@ -20,6 +20,11 @@ const MAX_FOREGROUND_DURATION_MS = 15 * 60_000;
 /** Tags and cover art are dropped: they can be damaged, and a public link would expose them. */
 const STREAM_ARGUMENTS = ['-map', '0:a:0', '-map_metadata', '-1', '-map_chapters', '-1'];
 const M4A_ARGUMENTS = ['-movflags', '+faststart', '-f', 'ipod'];
+/**
+ * Times each packet by its number, as the transcript is timed by samples: the source's timestamps
+ * are wrong after a change of sample rate. The first packet is the encoder's priming.
+ */
+const CONTINUOUS_TIMESTAMP_ARGUMENTS = ['-bsf:a', 'setts=ts=(N-1)*1024/SR/TB'];
 
 const streamSchema = z.object({
   codec_name: z.string().optional(),
@@ -93,6 +98,7 @@ function getAacConversion(stream: AudioStream): Conversion {
       ...['-c', 'aac', '-aac_coder', 'fast', '-max_error_rate', '1', '-ac', String(channelCount)],
       ...['-b:a', String(BIT_RATE_PER_CHANNEL * channelCount)],
       ...(stream.sample_rate > MAX_SAMPLE_RATE ? ['-ar', String(MAX_SAMPLE_RATE)] : []),
+      ...CONTINUOUS_TIMESTAMP_ARGUMENTS,
       ...M4A_ARGUMENTS,
     ],
   };
