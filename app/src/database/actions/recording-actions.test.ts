@@ -53,10 +53,11 @@ it('saves a recording as a new note when another phone deleted it meanwhile', as
   await context.pull([{ type: 'note_removed', id: noteId }]);
   await context.fileStore.append(audioPath, Uint8Array.of(3));
 
-  await context.actions.finishRecording(noteId, { durationSec: 3, peaks: [] });
+  const savedId = await context.actions.finishRecording(noteId, { durationSec: 3, peaks: [] });
 
   const notes = await listNotes(context);
-  expect(notes).toMatchObject([{ id: expect.not.stringMatching(noteId), status: 'queued' }]);
+  expect(savedId).not.toBe(noteId);
+  expect(notes).toMatchObject([{ id: savedId, status: 'queued' }]);
   expect([...context.services.fileStore.readFile(notes[0].localAudioPath)]).toEqual([1, 2, 3]);
 });
 
