@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createMemoryServices } from '@sayline/dev/devices/memory/memory-services';
 import { buildNoteChanges, TEST_USER_ID } from '@sayline/dev/testing/app/fixtures';
 import { renderScreen } from '@sayline/dev/testing/app/render-screen';
+import { scriptApiRoutes } from '@sayline/dev/testing/app/script-api-routes';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { subDays, subMinutes } from 'date-fns';
 import { NotesScreen } from './NotesScreen';
@@ -187,5 +188,28 @@ describe('the long-press menu', () => {
     await pressButton('Undo');
 
     expect(await findCard('Roof')).toBeOnTheScreen();
+  });
+});
+
+describe('sync notices', () => {
+  test('an unreachable server is reported, and the notes stay listed', async () => {
+    await renderScreen(NotesScreen, { changes: LIBRARY });
+
+    expect(await screen.findByText(/Can’t reach Sayline/)).toBeOnTheScreen();
+    expect(await findCard('Roof')).toBeOnTheScreen();
+  });
+
+  test('a change that the server refuses is reported until it is dismissed', async () => {
+    scriptApiRoutes({ updateNote: () => 'invalid_request' });
+    await renderScreen(NotesScreen, { changes: LIBRARY });
+    fireEvent(await findCard('Roof'), 'longPress');
+    await pressButton('Rename');
+    fireEvent.changeText(await screen.findByLabelText('Title'), 'Roof repair');
+    await pressButton('Save');
+    await screen.findByText(/A change to “Roof.*” wasn’t saved/);
+
+    await pressButton('Dismiss');
+
+    await waitFor(() => expect(screen.queryByText(/wasn’t saved/)).toBeNull());
   });
 });
