@@ -37,7 +37,10 @@ export interface TestServer {
   stop(): Promise<void>;
 }
 
-async function waitForEmptyQueue(context: ServerContext, skipsDelays: boolean): Promise<void> {
+export async function waitForEmptyQueue(
+  context: ServerContext,
+  skipsDelays: boolean,
+): Promise<void> {
   for (;;) {
     if (skipsDelays) {
       await context.database.execute(sql`
