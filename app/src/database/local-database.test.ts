@@ -1,4 +1,5 @@
 import { MemorySqlDriver } from '@sayline/dev/devices/memory/memory-sql-driver';
+import { sql } from 'drizzle-orm';
 import { openLocalDatabase } from './local-database';
 import { storedValues } from './schema';
 import { getStoredValue, setStoredValue } from './tables/stored-values';
@@ -44,4 +45,11 @@ it("keeps the user's text out of a query error", async () => {
 
   expect(error.message).toContain('UNIQUE constraint failed');
   expect(error.stack).not.toContain('private words');
+});
+
+it('keeps temporary data in memory', async () => {
+  const TEMP_STORE_MEMORY = 2;
+  const database = await openDatabase();
+
+  expect(await database.read(db => db.get(sql`PRAGMA temp_store`))).toEqual([TEMP_STORE_MEMORY]);
 });

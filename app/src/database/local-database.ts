@@ -58,6 +58,8 @@ export async function openLocalDatabase(driver: SqlDriver, name: string): Promis
   // In WAL mode only FULL makes a commit survive power loss, which a new recording's row must.
   await db.run(sql`PRAGMA synchronous = FULL`);
   await db.run(sql`PRAGMA foreign_keys = ON`);
+  // Before Android 13, SQLite finds no temporary directory, so a large sort or statement would fail.
+  await db.run(sql`PRAGMA temp_store = MEMORY`);
   await migrateDatabase(db);
 
   const listeners = new Set<TopicListener>();
