@@ -1,10 +1,13 @@
 import { createFakeSound } from '@sayline/dev/testing/native/fake-nitro-sound';
 import { createSound } from 'react-native-nitro-sound';
+import { CallActiveError } from '../services/audio-player';
 import { NativeAudioPlayer } from './audio-player';
+import AudioInterruptions from './specs/NativeAudioInterruptions';
 import BackgroundPlayback from './specs/NativeBackgroundPlaybackAndroid';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({ DocumentDirectoryPath: '/documents' }));
 jest.mock('react-native-nitro-sound', () => ({ createSound: jest.fn() }));
+jest.mock('./specs/NativeAudioInterruptions', () => ({ isCallActive: jest.fn() }));
 jest.mock('./specs/NativeBackgroundPlaybackAndroid', () => ({
   start: jest.fn(),
   stop: jest.fn(),
@@ -110,4 +113,14 @@ test('ends the foreground service when the file cannot be decoded', async () => 
 
   expect(BackgroundPlayback.start).toHaveBeenCalledTimes(1);
   expect(isServiceRunning).toBe(false);
+});
+
+test('rejects with CallActiveError when playback fails during a call', async () => {
+  const { player, sound } = createPlayer();
+  sound.startPlayer.mockRejectedValue(new Error('Playback error: Session activation failed'));
+  AudioInterruptions.isCallActive.mockResolvedValueOnce(true);
+
+  const playback = player.play('note.aac', { positionMs: 0, speed: 1 });
+
+  await expect(playback).rejects.toBeInstanceOf(CallActiveError);
 });

@@ -1,8 +1,9 @@
 import { createSound } from 'react-native-nitro-sound';
-import type { AudioPlayer, AudioPlayerEvent } from '../services/audio-player';
+import { CallActiveError, type AudioPlayer, type AudioPlayerEvent } from '../services/audio-player';
 import { Emitter } from '../services/emitter';
 import type { Unsubscribe } from '../services/unsubscribe';
 import { getAbsolutePath } from './file-paths';
+import AudioInterruptions from './specs/NativeAudioInterruptions';
 import BackgroundPlayback from './specs/NativeBackgroundPlaybackAndroid';
 
 const PROGRESS_INTERVAL_SEC = 0.1;
@@ -43,7 +44,8 @@ export class NativeAudioPlayer implements AudioPlayer {
       await this.setSpeed(options.speed);
     } catch (error) {
       await this.stop();
-      throw error;
+      // iOS refuses playback during a call, with the same messages as for an undecodable file.
+      throw (await AudioInterruptions.isCallActive()) ? new CallActiveError() : error;
     }
     this.isPlaying = true;
   }

@@ -5,8 +5,18 @@ export type AudioPlayerEvent =
   /** Playback reached the end of the file, or the system stopped it at `positionMs`. */
   | { type: 'stopped'; positionMs: number };
 
+export class CallActiveError extends Error {
+  constructor() {
+    super('Playback cannot start during a call');
+    this.name = 'CallActiveError';
+  }
+}
+
 export interface AudioPlayer {
-  /** Replaces the current playback. Rejects when the file at `path` cannot be decoded. */
+  /**
+   * Replaces the current playback. Rejects with CallActiveError when a call prevents playback, and
+   * with another error when the file at `path` cannot be decoded.
+   */
   play(path: string, options: { positionMs: number; speed: number }): Promise<void>;
   /** Resolves when nothing is playing. Emits no `stopped` event. */
   stop(): Promise<void>;

@@ -3,6 +3,7 @@ export type PlaybackSpeed = (typeof PLAYBACK_SPEEDS)[number];
 
 export type PlaybackFailureReason =
   | 'recording_active'
+  | 'call_active'
   /** Neither this phone nor the server has the audio yet. */
   | 'audio_missing'
   /** The phone cannot decode its file, and the server has no playable copy yet. */

@@ -1,3 +1,4 @@
+import { CallActiveError } from '../../services/audio-player';
 import { Player } from './player';
 
 const NOTE_ID = 'note-1';
@@ -70,6 +71,16 @@ describe('Player', () => {
 
     expect(fractions).toContain(0.5);
     expect(device.play).toHaveBeenCalledWith('downloaded.m4a', expect.anything());
+  });
+
+  it("reports a call instead of downloading the server's copy", async () => {
+    const { player, device, library, getState } = createPlayer();
+    device.play.mockRejectedValue(new CallActiveError());
+
+    await player.play(NOTE_ID);
+
+    expect(getState().playback).toMatchObject({ status: 'failed', reason: 'call_active' });
+    expect(library.downloadAudio).not.toHaveBeenCalled();
   });
 
   it("falls back to the server's copy when the phone cannot decode its file", async () => {

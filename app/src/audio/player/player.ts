@@ -1,6 +1,10 @@
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { AudioPlayer, AudioPlayerEvent } from '../../services/audio-player';
+import {
+  CallActiveError,
+  type AudioPlayer,
+  type AudioPlayerEvent,
+} from '../../services/audio-player';
 import type { Unsubscribe } from '../../services/unsubscribe';
 import {
   INITIAL_PLAYER_STATE,
@@ -145,7 +149,8 @@ export class Player {
     try {
       await this.startLocalOrDownloaded(noteId, attemptId);
     } catch (error) {
-      this.setPlayback({ status: 'failed', noteId, reason: 'download_failed', error }, attemptId);
+      const reason = error instanceof CallActiveError ? 'call_active' : 'download_failed';
+      this.setPlayback({ status: 'failed', noteId, reason, error }, attemptId);
     }
   }
 
@@ -183,7 +188,10 @@ export class Player {
       this.setPosition(track.noteId, positionMs);
       try {
         await this.audioPlayer.play(path, { positionMs, speed });
-      } catch {
+      } catch (error) {
+        if (error instanceof CallActiveError) {
+          throw error;
+        }
         return false;
       }
       this.setPlayback({ status: 'playing', noteId: track.noteId }, attemptId);

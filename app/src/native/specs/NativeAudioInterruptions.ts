@@ -5,6 +5,7 @@ export interface Spec extends TurboModule {
   /** Must resolve before the recorder starts. */
   startMonitoring(): Promise<void>;
   stopMonitoring(): Promise<void>;
+  isCallActive(): Promise<boolean>;
   /** The value is `call` or `microphone_in_use`. */
   readonly onInterruption: CodegenTypes.EventEmitter<string>;
 }

@@ -97,6 +97,7 @@ export const noteMessages: typeof englishMessages = {
     downloading: 'Audio wird geladen',
     failures: {
       recording_active: 'Beende zuerst deine Aufnahme und spiele die Notiz dann ab.',
+      call_active: 'Du kannst die Notiz abspielen, sobald dein Anruf beendet ist.',
       audio_missing: 'Das Audio ist noch unterwegs. Versuche es gleich noch einmal.',
       conversion_pending:
         'Dieses Handy kann die Datei abspielen, sobald sie hochgeladen und umgewandelt ist.',

@@ -95,6 +95,7 @@ export const noteMessages = {
     downloading: 'Downloading audio',
     failures: {
       recording_active: 'Finish your recording first, then play this note.',
+      call_active: 'You can play this note once your call has ended.',
       audio_missing: 'The audio is still on its way. Try again in a moment.',
       conversion_pending: 'This phone can play this file once it has been uploaded and converted.',
       offline: 'The audio isn’t on this phone yet. Go online to download it.',
