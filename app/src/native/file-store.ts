@@ -4,9 +4,8 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import { Platform } from 'react-native';
 import type { DownloadRequest, FileEntry, FileStore } from '../services/file-store';
 import { getAbsolutePath } from './file-paths';
+import FreeSpace from './specs/NativeFreeSpaceAndroid';
 
-/** Android's `freeSpace` includes the blocks that the file system reserves for the system. */
-const ANDROID_RESERVED_BYTE_COUNT = 128 * 1024 * 1024;
 const DOWNLOAD_PROGRESS_INTERVAL_MS = 200;
 
 export class NativeFileStore implements FileStore {
@@ -58,9 +57,7 @@ export class NativeFileStore implements FileStore {
   }
 
   async getFreeByteCount(): Promise<number> {
-    const { freeSpace } = await fs.getFSInfo();
-    const reservedByteCount = Platform.OS === 'android' ? ANDROID_RESERVED_BYTE_COUNT : 0;
-    return Math.max(0, freeSpace - reservedByteCount);
+    return FreeSpace ? FreeSpace.getAvailableByteCount() : (await fs.getFSInfo()).freeSpace;
   }
 
   download(request: DownloadRequest): Promise<{ statusCode: number }> {
