@@ -22,7 +22,7 @@ export function checkAndroidProject(): void {
 }
 
 function checkGradlePaths(): void {
-  for (const scriptName of ['settings.gradle', 'app/build.gradle']) {
+  for (const scriptName of ['settings.gradle', 'build.gradle', 'app/build.gradle']) {
     const scriptPath = path.join(ANDROID_DIRECTORY, scriptName);
     const namedPaths = findCaptures(readText(scriptPath), /(?:file|includeBuild)\(["'](.+?)["']/g);
     for (const namedPath of namedPaths) {
