@@ -26,7 +26,7 @@ export function TranscriptIllustration(): ReactElement {
       </Text>
       <View className="flex-row items-center gap-2">
         <Icon icon={Sparkles} color="ai-accent" size={16} />
-        <Text variant="caption" weight="semibold" color="ai-accent">
+        <Text variant="caption" weight="semibold" color="ai-accent" className="shrink">
           {t('illustration.insight')}
         </Text>
       </View>
