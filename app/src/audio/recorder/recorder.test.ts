@@ -134,6 +134,16 @@ describe('ending', () => {
     expect(services.fileStore.listPaths()).toEqual([note.localAudioPath]);
   });
 
+  it('names the replacement of a note that another phone deleted meanwhile', async () => {
+    const { recorder, account, microphone, getNote } = await startRecording();
+    await microphone.recordAudio(1280);
+    await account.pull([{ type: 'note_removed', id: recorder.phase.noteId }]);
+
+    await recorder.stop();
+
+    expect(await getNote()).toMatchObject({ id: recorder.phase.noteId, status: 'queued' });
+  });
+
   it('removes the note and its audio on Discard', async () => {
     const { recorder, services, microphone, listNotes } = await startRecording();
     await microphone.recordAudio(3200);

@@ -205,15 +205,13 @@ export class Recorder {
   }
 
   private async saveRecording(recording: Recording, reason: SaveReason): Promise<void> {
-    const { noteId } = recording;
-    this.setPhase({ status: 'saving', noteId });
+    this.setPhase({ status: 'saving', noteId: recording.noteId });
     await recording.closeMicrophone(this.capMs);
     if (recording.isEmpty) {
       await recording.discard();
       this.endRecording({ status: 'idle', failure: reason === 'disk_full' ? reason : 'too_short' });
     } else {
-      await recording.finish();
-      this.endRecording({ status: 'saved', noteId, reason });
+      this.endRecording({ status: 'saved', noteId: await recording.finish(), reason });
     }
   }
 

@@ -68,10 +68,10 @@ export class Recording {
     return result;
   }
 
-  /** Call after `closeMicrophone` has succeeded. */
-  async finish(): Promise<void> {
+  /** Call after `closeMicrophone` has succeeded. Resolves to the saved note's id. */
+  async finish(): Promise<string> {
     await this.file.removeParts();
-    await this.actions.finishRecording(this.noteId, {
+    return this.actions.finishRecording(this.noteId, {
       durationSec: this.file.durationSec,
       peaks: getPeaks(this.levelsDb),
     });

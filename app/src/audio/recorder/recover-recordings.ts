@@ -20,8 +20,7 @@ export async function recoverRecordings(
         return [];
       }
       await file.removeParts();
-      await actions.finishRecording(noteId, { durationSec: file.durationSec, peaks: [] });
-      return [noteId];
+      return [await actions.finishRecording(noteId, { durationSec: file.durationSec, peaks: [] })];
     }),
   );
   return results.flatMap(result => (result.status === 'fulfilled' ? result.value : []));

@@ -16,7 +16,6 @@ import { RecorderStatus } from './components/RecorderStatus';
 /** Shows a running recording on the tabs, and says why one ended without Stop. */
 export function RecordingBar(): ReactElement | null {
   const { t } = useTranslation('recorder');
-  const navigation = useNavigation();
   const recorder = useRecorder();
   const phase = useRecorderState(state => state.phase);
   const isFocused = useIsFocused();
@@ -28,17 +27,11 @@ export function RecordingBar(): ReactElement | null {
     return null;
   }
 
-  const openNote = (): void => {
-    navigation.navigate('NoteDetail', { noteId: phase.noteId });
-    recorder.reset();
-  };
-
   return (
     <View className="bg-background px-4 py-2">
       <Banner
         tone={phase.reason === 'disk_full' ? 'warning' : 'info'}
         message={t(`saved.reason.${phase.reason}`)}
-        action={{ label: t('saved.open'), onPress: openNote }}
         onDismiss={() => recorder.reset()}
       />
     </View>
@@ -58,7 +51,7 @@ function ActiveRecordingBar({ phase }: { phase: ActivePhase }): ReactElement {
   async function stopRecording(): Promise<void> {
     await recorder.stop();
     if (recorder.phase.status === 'saved') {
-      navigation.navigate('NoteDetail', { noteId: phase.noteId });
+      navigation.navigate('NoteDetail', { noteId: recorder.phase.noteId });
     }
   }
 

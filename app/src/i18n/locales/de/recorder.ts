@@ -30,7 +30,7 @@ export const recorderMessages: typeof englishMessages = {
     label: 'Gesprochene Sprache: {{language}}',
   },
   transcript: {
-    title: 'Bisheriger Text',
+    title: 'Live-Text',
     idle: 'Deine Worte erscheinen hier, während du sprichst.',
     listening: 'Sayline hört zu. Die ersten Worte brauchen ein paar Sekunden.',
     notice: {
@@ -89,7 +89,6 @@ export const recorderMessages: typeof englishMessages = {
         'Dein Handy ist voll, deshalb wurde die Aufnahme beendet. Alles bis dahin ist gespeichert.',
       recovered: 'Sayline wurde während der Aufnahme beendet. Alles bis dahin ist gespeichert.',
     },
-    open: 'Öffnen',
     openNote: 'Notiz öffnen',
     recordAgain: 'Neue Aufnahme starten',
   },

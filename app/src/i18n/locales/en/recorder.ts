@@ -80,7 +80,6 @@ export const recorderMessages = {
         'Your phone ran out of space, so the recording stopped. The audio so far is saved.',
       recovered: 'Sayline closed while recording. The audio up to then is saved.',
     },
-    open: 'Open',
     openNote: 'Open note',
     recordAgain: 'Start a new recording',
   },

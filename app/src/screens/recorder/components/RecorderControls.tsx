@@ -63,7 +63,7 @@ export function RecorderControls({ isCompact }: { isCompact: boolean }): ReactEl
             ) : (
               <View
                 className={joinClassNames(
-                  'rounded-lg bg-on-primary',
+                  'rounded-[7px] bg-on-primary',
                   isCompact ? 'h-6 w-6' : 'h-7 w-7',
                 )}
               />

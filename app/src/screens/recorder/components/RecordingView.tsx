@@ -14,7 +14,8 @@ const COMPACT_MAX_HEIGHT = 700;
 export function RecordingView(): ReactElement {
   const noteId = useRecorderState(({ phase }) => (isActivePhase(phase) ? phase.noteId : null));
   const isNoticeVisible = useRecorderState(hasNotice);
-  const isCompact = useWindowDimensions().height < COMPACT_MAX_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < COMPACT_MAX_HEIGHT;
 
   return (
     <>

@@ -29,8 +29,14 @@ export function TranscriptCard({ noteId }: { noteId: string | null }): ReactElem
 
   return (
     <View className="grow rounded-card bg-card px-4 pb-3">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text role="heading" variant="caption" weight="semibold" color="muted-foreground">
+      <View className="flex-row items-center justify-between gap-x-3">
+        <Text
+          role="heading"
+          variant="caption"
+          weight="semibold"
+          color="muted-foreground"
+          className="shrink py-2"
+        >
           {t('transcript.title')}
         </Text>
         <LanguageButton languageDetected={languageDetected} />
