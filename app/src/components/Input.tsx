@@ -2,7 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 import { joinClassNames } from './class-names';
-import { getDirectionStyle } from './Text';
+import { getDirectionStyle } from './text-direction';
 
 export interface InputProps extends TextInputProps {
   'aria-label': string;

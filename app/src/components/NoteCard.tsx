@@ -8,6 +8,7 @@ import { NoteCardFooter } from './NoteCardFooter';
 import { ProgressBar } from './ProgressBar';
 import { StatusBadge } from './StatusBadge';
 import { Text } from './Text';
+import { getScriptStyle } from './text-direction';
 import { useNoteMetadata, type NoteMetadataOptions } from './use-note-metadata';
 import { useNoteStatus } from './use-note-status';
 
@@ -60,7 +61,7 @@ export function NoteCard({
       onLongPress={onLongPress}
       className="gap-1.5 rounded-card bg-card px-4 py-3.5 active:bg-input-background"
     >
-      <Text variant="headline" numberOfLines={2}>
+      <Text variant="headline" numberOfLines={2} style={getScriptStyle(note.title)}>
         {note.title}
       </Text>
       {status.progress !== undefined && (

@@ -17,7 +17,9 @@ export function NoteCardFooter({ metadata, children }: NoteCardFooterProps): Rea
         {metadata.summary}
       </Text>
       {metadata.tagLabels.map((label, index) => (
-        <TagLabel key={index} label={label} />
+        <View key={index} className="max-w-[40%]">
+          <TagLabel label={label} />
+        </View>
       ))}
       <View className="ml-auto max-w-full">{children}</View>
     </View>

@@ -1,7 +1,7 @@
-import { getTextDirection } from '@sayline/contracts';
 import { createContext, useContext, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { joinClassNames } from './class-names';
+import { getDirectionStyle } from './text-direction';
 
 const WEIGHT_CLASSES = {
   light: 'font-light',
@@ -86,11 +86,6 @@ export function Text({
   );
 }
 
-export function getDirectionStyle(language: string | null | undefined): TextProps['style'] {
-  return language && getTextDirection(language) === 'rtl' ? styles.rightToLeft : undefined;
-}
-
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
-  rightToLeft: { writingDirection: 'rtl', textAlign: 'right' },
 });

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { getScriptStyle } from '../../../components/text-direction';
 import { AnswerBody, type AnswerBodyProps } from './AnswerBody';
 import { AnswerButtons } from './AnswerButtons';
-import { AnswerText } from './AnswerText';
 import { useCompletionAnnouncement } from './use-completion-announcement';
 
 interface AnswerItemProps extends AnswerBodyProps {
@@ -37,7 +37,9 @@ export function AnswerItem({ transcriptRevision, ...bodyProps }: AnswerItemProps
     return (
       <View className="px-4 pb-3">
         <View className="max-w-[85%] self-end rounded-[18px] rounded-br-[4px] bg-primary px-3.5 py-2.5">
-          <AnswerText text={answer.prompt} color="on-primary" />
+          <Text color="on-primary" style={getScriptStyle(answer.prompt)}>
+            {answer.prompt}
+          </Text>
         </View>
         <View className="-mr-3 mt-2.5 flex-row items-start">
           <View className="shrink rounded-[18px] rounded-bl-[4px] bg-card px-4">{body}</View>

@@ -8,6 +8,7 @@ import { Pressable, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { getScriptStyle } from '../../../components/text-direction';
 import type { LocalNote } from '../../../database/types';
 import { useFormatters } from '../../../i18n/use-formatters';
 import { useIsShortScreen } from '../../../components/use-is-short-screen';
@@ -38,7 +39,7 @@ export function NoteHeader({ note, onOpenSheet }: NoteHeaderProps): ReactElement
   if (!note.isOwn) {
     return (
       <View className="gap-1.5 px-5 pb-3 pt-2">
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="title" style={getScriptStyle(note.title)}>
           {note.title}
         </Text>
         {detailsText}
@@ -59,7 +60,7 @@ export function NoteHeader({ note, onOpenSheet }: NoteHeaderProps): ReactElement
         onPress={() => onOpenSheet('title')}
         className="min-h-11 justify-end active:opacity-60"
       >
-        <Text variant="title" numberOfLines={maxTitleLineCount}>
+        <Text variant="title" numberOfLines={maxTitleLineCount} style={getScriptStyle(note.title)}>
           {note.title}
         </Text>
       </Pressable>

@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 import { HighlightedText } from '../../../components/HighlightedText';
 import { NoteCardFooter } from '../../../components/NoteCardFooter';
 import { Text } from '../../../components/Text';
+import { getScriptStyle } from '../../../components/text-direction';
 import { TimeChip } from '../../../components/TimeChip';
 import { useNoteMetadata } from '../../../components/use-note-metadata';
 import type { SearchResult, SearchSnippet } from '../../../database/types';
@@ -57,7 +58,12 @@ export const SearchResultCard = memo(function SearchResultCardView({
         onPress={() => openNote(snippets[0])}
         className="min-h-11 justify-center py-2 active:opacity-60"
       >
-        <HighlightedText variant="headline" text={note.title} ranges={titleRanges} />
+        <HighlightedText
+          variant="headline"
+          text={note.title}
+          ranges={titleRanges}
+          style={getScriptStyle(note.title)}
+        />
       </Pressable>
       {snippets.map((snippet, index) => (
         <Pressable

@@ -1,4 +1,4 @@
-import { isRightToLeft } from './answer-text';
+import { isRightToLeft } from './text-direction';
 
 it.each([
   ['متى يصدر الإصدار التجريبي؟', true],
