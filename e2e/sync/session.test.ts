@@ -4,6 +4,7 @@ import { createMemoryServices } from '@sayline/dev/devices/memory/memory-service
 import { MemorySqlDriver } from '@sayline/dev/devices/memory/memory-sql-driver';
 import { createScenario } from '@sayline/dev/devices/scenario';
 import { TestIdentityProvider } from '@sayline/dev/devices/test-identity-provider';
+import { insertDoneNote } from '@sayline/dev/server/insert-done-note';
 import { importTestAudio, startTestRecording } from '@sayline/dev/testing/app/open-test-account';
 import { setUpTestServer } from '@sayline/dev/testing/server/set-up-test-server';
 import { TestClient } from '@sayline/dev/testing/server/test-client';
@@ -169,6 +170,26 @@ describe('signing out', () => {
 
     expect(app.services.sqlDriver.databaseNames).toEqual([]);
     expect(await readStoredSession(app.services.secureStore)).toBeNull();
+  });
+
+  it('first sends a deletion that is in its Undo window, which ends the public link', async () => {
+    const app = await launchSignedIn();
+    const { userId, actions, sync } = app.getContext();
+    const noteId = await insertDoneNote(server.context, {
+      ownerId: userId,
+      segments: ['Off the record.'],
+    });
+    await sync.refresh();
+    const link = await sync.runOnlineAction('shareNote', {
+      params: { noteId },
+      body: { includeAudio: false },
+    });
+    await actions.deleteNote(noteId);
+
+    await app.signOut();
+
+    const page = await fetch(new URL(`/s/${link.id}`, server.baseUrl));
+    expect(await page.text()).toContain('This link is no longer available');
   });
 
   it('invalidates the token on the server', async () => {

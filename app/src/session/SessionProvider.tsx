@@ -62,6 +62,9 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
     const appStateSubscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') {
         accountContext.sync.refresh();
+      } else if (appState === 'background') {
+        // Timers stop in the background, so an Undo window would stay open until the next launch.
+        accountContext.sync.flush();
       }
     });
     return () => {

@@ -173,6 +173,8 @@ export function createSessionManager(services: SessionServices): SessionManager 
         runExclusively(async () => {
           assertNotRecording();
           const { context } = store.getState();
+          // A deletion that stayed on the phone would leave the note's public link working.
+          await context?.sync.flush();
           await closeAccount('when_synced');
           // Signing out works offline too. The token is gone from the phone either way.
           context?.api.request('signOut').catch(() => undefined);

@@ -98,6 +98,12 @@ export class SyncEngine {
     await this.tasks.pull.request();
   }
 
+  /** Ends every Undo window and sends the outbox, before sync is suspended. Never rejects. */
+  async flush(): Promise<void> {
+    await deleteExpiredNotes(this.context, Infinity).catch(this.reportError);
+    await this.tasks.push.request();
+  }
+
   async runOnlineAction<Name extends OnlineActionName>(
     name: Name,
     request: RouteRequest<Name>,

@@ -5,13 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RowGroup } from '../../../components/RowGroup';
 import { useUnsyncedWork } from '../../../database/hooks/use-library';
-import { useAccount, useSessionActions } from '../../../session/use-session';
+import {
+  useAccount,
+  useNetworkState,
+  useSessionActions,
+  useSyncStatus,
+} from '../../../session/use-session';
 import { ConfirmedActionRow } from '../components/ConfirmedActionRow';
 
 export function SessionSection(): ReactElement {
   const { t } = useTranslation('settings');
   const { user, team } = useAccount();
   const { signOut, deleteAccount } = useSessionActions();
+  const { isOnline } = useNetworkState();
+  const { isUnreachable } = useSyncStatus();
   const { recordingCount = 0, changeCount = 0 } = useUnsyncedWork() ?? {};
 
   function getSignOutMessage(): string {
@@ -19,7 +26,9 @@ export function SessionSection(): ReactElement {
     if (recordingCount > 0) {
       return t('signOut.unsentRecordings', { count: recordingCount, email });
     }
-    return changeCount > 0 ? t('signOut.unsentChanges', { email }) : t('signOut.message');
+    // Signing out sends the changes first when the server can be reached.
+    const hasUnsentChanges = changeCount > 0 && (!isOnline || isUnreachable);
+    return hasUnsentChanges ? t('signOut.unsentChanges', { email }) : t('signOut.message');
   }
 
   const deletionParagraphs = [
