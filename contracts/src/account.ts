@@ -3,11 +3,11 @@ import { MAX_EMAIL_LENGTH, MAX_VOCABULARY_TERM_COUNT, MAX_VOCABULARY_TERM_LENGTH
 import { recordingModeSchema } from './note';
 import { countSchema, idSchema, timestampSchema } from './primitives';
 import { planSchema, productIdSchema } from './purchase';
-import { createTextSchema, normalizeText } from './text';
+import { createTextSchema, simplifyText } from './text';
 
 export const emailSchema = z
   .string()
-  .overwrite(normalizeText)
+  .overwrite(simplifyText)
   .toLowerCase()
   .max(MAX_EMAIL_LENGTH)
   .regex(z.regexes.email, 'must be an email address');

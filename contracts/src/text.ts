@@ -3,6 +3,9 @@ import { z } from 'zod';
 // With the u flag, \p{Cs} matches only a surrogate that is not part of a pair.
 const LONE_SURROGATE = /\p{Cs}/gu;
 const WHITESPACE_OR_CONTROL = /[\s\p{Cc}\u200B]+/gu;
+const ONLY_INVISIBLE_CHARACTERS = /^[\p{Cf} ]+$/u;
+/** Direction marks, joiners and the selectors that choose between an emoji and its text form. */
+const INVISIBLE_CHARACTER = /\p{Cf}|[\uFE0E\uFE0F]/gu;
 
 /**
  * Returns `text` as one NFC line that PostgreSQL and SQLite can store: NUL and other control
@@ -12,6 +15,7 @@ export function normalizeText(text: string): string {
   return text
     .replace(LONE_SURROGATE, '\uFFFD')
     .replace(WHITESPACE_OR_CONTROL, ' ')
+    .replace(ONLY_INVISIBLE_CHARACTERS, '')
     .trim()
     .normalize('NFC');
 }
@@ -24,9 +28,18 @@ export function truncateText(text: string, maxLength: number): string {
   return Array.from(text).slice(0, maxLength).join('').trimEnd();
 }
 
+/** Also removes what keyboards and pasting vary: character width, quote style and invisible marks. */
+export function simplifyText(text: string): string {
+  const plainText = text
+    .replace(INVISIBLE_CHARACTER, '')
+    .replace(/[‘’ʼ´]/g, "'")
+    .replace(/[“”„]/g, '"');
+  return normalizeText(plainText.normalize('NFKC'));
+}
+
 /** Names with equal keys are the same name. Upper-casing first equates "ß" with "SS". */
 export function getCaseInsensitiveKey(name: string): string {
-  return normalizeText(name).toUpperCase().toLowerCase();
+  return simplifyText(normalizeText(name)).toUpperCase().toLowerCase();
 }
 
 /** Keeps the first of the names that have equal keys. */

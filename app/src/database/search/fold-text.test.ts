@@ -20,6 +20,9 @@ it.each([
   ['ﾃﾞｰﾀ and ＡＢＣ', 'データ', 'ﾃﾞｰﾀ'],
   ['회의록 작성', '회의'.normalize('NFD'), '회의'],
   ["We don't know", 'don’t', "don't"],
+  ['We don’t know', 'don´t', 'don’t'],
+  ['Er sagte »nein« dazu', '"nein"', '»nein«'],
+  ['It costs 5\u00A0000 euros', '5 000', '5\u00A0000'],
   ['🎙️ 👩‍🔬 ﬁnal notes', 'final', 'ﬁnal'],
   ['two  spaced\nwords', '  spaced   words ', 'spaced\nwords'],
 ])('finds in %j the query %j as %j', (text, query, expected) => {

@@ -32,6 +32,9 @@ const PLAIN_FORMS: Record<string, string> = {
   '“': '"',
   '”': '"',
   '„': '"',
+  '«': '"',
+  '»': '"',
+  '‚': "'",
   '‐': '-',
   '–': '-',
   '—': '-',
@@ -43,6 +46,8 @@ function foldCluster(cluster: string): string {
   let folded = foldedClusters.get(cluster);
   if (folded === undefined) {
     const baseCharacters = cluster
+      // Typed as an apostrophe, but it would decompose to a space and an accent.
+      .replace('´', "'")
       .replace(LONE_SURROGATE, '\uFFFD')
       .normalize('NFKD')
       .replace(IGNORED_CHARACTERS, '')
