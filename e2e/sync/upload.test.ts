@@ -4,7 +4,7 @@ import { encodeAudio } from '@sayline/dev/models/speech/encode-audio';
 import { generateToneSpeech } from '@sayline/dev/models/speech/tone-speech';
 import { importTestAudio, startTestRecording } from '@sayline/dev/testing/app/open-test-account';
 import { setUpTestServer } from '@sayline/dev/testing/server/set-up-test-server';
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { openTestPhone } from './test-phone';
 
 const WAIT_OPTIONS = { timeout: 50_000, interval: 50 };
@@ -67,6 +67,50 @@ it('gives the server a recording as it grows, and finishes it on Stop', async ()
   expect(await getText(phone, noteId)).toBe(speech.text);
 });
 
+describe('a recording whose phone goes silent halfway', () => {
+  const { frames } = scanAdtsFrames(adtsFile);
+  const halfByteCount = frames[Math.floor(frames.length / 2)].byteOffset;
+
+  async function finishOnSecondPhone() {
+    const user = await server.signIn();
+    const firstPhone = await startPhone(user);
+    const recording = await startTestRecording(firstPhone, adtsFile.subarray(0, halfByteCount));
+    const { noteId } = recording;
+    await vi.waitFor(async () => {
+      const { note } = await user.call('getNote', { params: { noteId } });
+      expect(note.audioByteCount).toBe(halfByteCount);
+    }, WAIT_OPTIONS);
+    firstPhone.sync.setNetworkState({ isOnline: false, isWifi: false });
+    const secondPhone = await startPhone(user);
+    await waitForNote(secondPhone, noteId, { status: 'uploading' });
+    await secondPhone.actions.finishAbandonedRecording(noteId);
+    const note = await waitForNote(secondPhone, noteId, { status: 'done' });
+    return { ...recording, firstPhone, note };
+  }
+
+  it('can be finished from another phone', async () => {
+    const { note } = await finishOnSecondPhone();
+
+    expect(note).toMatchObject({ audioByteCount: halfByteCount, durationSec: 35 });
+  });
+
+  it('becomes a second, complete note when its phone returns with more audio', async () => {
+    const { firstPhone, noteId, audioPath } = await finishOnSecondPhone();
+    await firstPhone.fileStore.append(audioPath, adtsFile.subarray(halfByteCount));
+    await firstPhone.actions.finishRecording(noteId, { durationSec: 70, peaks: [] });
+
+    firstPhone.sync.setNetworkState({ isOnline: true, isWifi: true });
+
+    await waitForNote(firstPhone, noteId, { status: 'done', localAudioPath: null });
+    const { notes } = await firstPhone.database.read(db =>
+      firstPhone.noteReader.listNotes(db, { scope: 'own' }, 10),
+    );
+    expect(notes).toHaveLength(2);
+    await waitForNote(firstPhone, notes[0].id, { status: 'done' });
+    expect(await getText(firstPhone, notes[0].id)).toBe(speech.text);
+  });
+});
+
 it('holds a note over the limit in draft, and transcribes it after an upgrade', async () => {
   const user = await server.signIn({ minutesUsedThisMonth: 29 });
   const phone = await startPhone(user);
@@ -77,6 +121,40 @@ it('holds a note over the limit in draft, and transcribes it after an upgrade', 
   await phone.sync.runOnlineAction('getAccount', {});
 
   await waitForNote(phone, noteId, { status: 'done', errorCode: null });
+});
+
+describe('an import whose stated duration is over the limit', () => {
+  async function holdImport() {
+    const user = await server.signIn({ minutesUsedThisMonth: 29 });
+    const phone = await startPhone(user);
+    const noteId = await phone.actions.importAudio({
+      title: 'Lecture',
+      fileExtension: 'wav',
+      languageRequested: 'auto',
+      durationSec: 70,
+      copyTo: path => phone.fileStore.append(path, wavFile),
+    });
+    await waitForNote(phone, noteId, { status: 'draft', errorCode: 'usage_limit_exceeded' });
+    return { user, phone, noteId };
+  }
+
+  it('is held before any of it is uploaded', async () => {
+    const { user, noteId } = await holdImport();
+
+    const { note } = await user.call('getNote', { params: { noteId } });
+
+    expect(note).toMatchObject({ status: 'draft', audioByteCount: 0 });
+  });
+
+  it('is uploaded and transcribed after an upgrade', async () => {
+    const { user, phone, noteId } = await holdImport();
+
+    await server.signIn({ email: user.email, plan: 'solo' });
+    await phone.sync.refresh();
+
+    await waitForNote(phone, noteId, { status: 'done', errorCode: null });
+    expect(await getText(phone, noteId)).toBe(speech.text);
+  });
 });
 
 it.each([

@@ -11,8 +11,13 @@ import { pushChanges } from './push-changes';
 import { UploadQueue } from './upload-queue';
 
 const acceptPart = ({ query, body }) => ({ byteCount: query.byteOffset + body.byteLength });
-const acceptTranscription = ({ params }) => ({
-  note: buildNote({ id: params.noteId, status: 'queued', remoteAudioKey: null }),
+const acceptTranscription = ({ params, body }) => ({
+  note: buildNote({
+    id: params.noteId,
+    audioByteCount: body.byteCount,
+    status: 'queued',
+    remoteAudioKey: null,
+  }),
 });
 
 async function openQueue(options) {

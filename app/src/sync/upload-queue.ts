@@ -4,8 +4,9 @@ import { ApiError, getErrorCode, getRefusalCode } from '../api/api-error';
 import type { SqlDatabase } from '../database/local-database';
 import { applyServerDeletion } from '../database/remove-note';
 import { notes, type NoteRow } from '../database/schema';
-import { updateNoteRow, type NoteRowUpdate } from '../database/tables/notes';
+import { isUploadTruncated, updateNoteRow, type NoteRowUpdate } from '../database/tables/notes';
 import { getSyncCursor } from './pull-changes';
+import { saveAudioAsNewNote } from './save-audio-as-new-note';
 import { storeResponse } from './store-response';
 import type { SyncContext } from './sync-context';
 
@@ -108,6 +109,8 @@ export class UploadQueue {
     try {
       if (hasUnsentAudio && row.localAudioPath) {
         await this.uploadPart(row, row.localAudioPath);
+      } else if (isUploadTruncated(row) && row.localAudioPath && !row.isRecording) {
+        await saveAudioAsNewNote(this.context, row, row.localAudioPath);
       } else {
         await this.requestTranscription(row);
       }

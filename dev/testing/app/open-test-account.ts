@@ -1,4 +1,4 @@
-import type { RecordingFile } from '@sayline/app/src/database/actions/recording-actions';
+import type { RecordingTarget } from '@sayline/app/src/database/actions/recording-actions';
 import type { LocalNote } from '@sayline/app/src/database/types';
 import { openAccountContext, type AccountContext } from '@sayline/app/src/session/account-context';
 import { pullChanges } from '@sayline/app/src/sync/pull-changes';
@@ -69,7 +69,7 @@ export function importTestAudio(
 export async function startTestRecording(
   { actions, fileStore }: AccountContext,
   bytes: Uint8Array = Uint8Array.of(1, 2, 3),
-): Promise<RecordingFile> {
+): Promise<RecordingTarget> {
   const file = await actions.createRecording({
     title: 'Recording',
     mode: 'quick',

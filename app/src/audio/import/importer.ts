@@ -42,6 +42,7 @@ export class Importer {
       const noteId = await this.actions.importAudio({
         ...note,
         fileExtension: file.format,
+        durationSec: file.durationSec,
         copyTo: audioPath => this.fileStore.move(file.path, audioPath),
       });
       await this.dismiss(pendingImport);

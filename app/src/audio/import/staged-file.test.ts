@@ -1,4 +1,8 @@
 import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { MAX_AUDIO_BYTE_COUNT } from '@sayline/contracts';
 import { createMemoryServices } from '@sayline/dev/devices/memory/memory-services';
 import { stageFile } from './staged-file';
@@ -41,6 +45,60 @@ it.each([
   ['a file of zeros', 'unsupported', Buffer.alloc(5000)],
 ])('refuses %s as %s and keeps no copy', async (_description, refusal, bytes) => {
   expect(await stageBytes(bytes)).toEqual({ result: { status: 'refused', refusal }, paths: [] });
+});
+
+describe('the duration', () => {
+  // Encoders write the duration last, so the output has to be a file and not a pipe.
+  function encodeFile(extension, outputOptions) {
+    const path = join(tmpdir(), `${randomUUID()}.${extension}`);
+    const options = `-v error -f lavfi -i sine=duration=3.5 ${outputOptions}`;
+    execFileSync('ffmpeg', [...options.split(' '), path]);
+    const bytes = readFileSync(path);
+    rmSync(path);
+    return bytes;
+  }
+
+  it.each([
+    ['m4a', '-movflags faststart'],
+    ['m4a', '-ar 44100'],
+    ['mp3', '-ar 8000'],
+    ['mp3', '-ar 22050 -ac 2'],
+    ['mp3', '-ar 44100 -ac 2'],
+    ['mp3', '-ar 48000 -id3v2_version 0'],
+    ['wav', '-ar 44100 -ac 2'],
+    ['wav', '-rf64 always'],
+  ])('is read from the headers of %s (%s)', async (format, options) => {
+    const { result } = await stageBytes(encodeFile(format, options));
+
+    expect(result.file.durationSec).toBe(3);
+  });
+
+  it.each([
+    ['m4a', '-movflags empty_moov'],
+    ['mp3', '-write_xing 0'],
+    ['aac', '-ar 16000'],
+  ])('is 0 for %s that does not state it (%s)', async (format, options) => {
+    const { result } = await stageBytes(encodeFile(format, options));
+
+    expect(result.file.durationSec).toBe(0);
+  });
+
+  it('counts only the audio that a truncated WAV file has', async () => {
+    const bytes = encodeFile('wav', '-ar 16000');
+
+    const { result } = await stageBytes(bytes.subarray(0, bytes.length / 2));
+
+    expect(result.file.durationSec).toBe(1);
+  });
+
+  it('is 0 when the header states far more than the file can hold', async () => {
+    const bytes = encodeFile('m4a', '-ar 16000');
+    bytes.writeUInt32BE(0xffffffff, bytes.indexOf('mvhd') + 20);
+
+    const { result } = await stageBytes(bytes);
+
+    expect(result.file.durationSec).toBe(0);
+  });
 });
 
 it('refuses a file over 500 MB without copying it', async () => {

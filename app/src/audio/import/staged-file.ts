@@ -3,7 +3,9 @@ import { v4 as createUuid } from 'uuid';
 import type { ExternalAudioFile } from '../../services/audio-file-source';
 import type { FileStore } from '../../services/file-store';
 import { hasFreeSpace } from '../free-space';
+import { readStatedDurationSec } from './audio-duration';
 import { detectAudioFormat, type AudioFormat } from './audio-format';
+import { readFileHeader } from './file-header';
 
 export const STAGING_DIRECTORY = 'import-staging';
 
@@ -14,6 +16,8 @@ export interface StagedFile {
   path: string;
   format: AudioFormat;
   byteCount: number;
+  /** 0 when the file does not state it. */
+  durationSec: number;
 }
 
 export type StagingResult =
@@ -42,8 +46,13 @@ async function copyAndValidate(
   if (byteCount > MAX_AUDIO_BYTE_COUNT) {
     return 'too_large';
   }
-  const format = await detectAudioFormat(fileStore, path);
-  return format ? { path, format, byteCount } : 'unsupported';
+  const header = await readFileHeader(fileStore, path);
+  const format = detectAudioFormat(header);
+  if (!format) {
+    return 'unsupported';
+  }
+  const file = { path, format, byteCount };
+  return { ...file, durationSec: await readStatedDurationSec(fileStore, file, header) };
 }
 
 /** Copies `source` into the staging directory. A refused file leaves no copy. */

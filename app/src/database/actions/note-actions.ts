@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { v4 as createUuid } from 'uuid';
 import { ApiError } from '../../api/api-error';
 import type { Transaction } from '../local-database';
-import type { OutboxChange } from '../outbox-change';
+import { buildCreateNoteChange, type OutboxChange } from '../outbox-change';
 import { addPendingChange } from '../pending-changes';
 import { notes, type NoteRow } from '../schema';
 import { getAnswerNoteId } from '../tables/answers';
@@ -12,7 +12,6 @@ import { listSegments } from '../tables/segments';
 import { listTranslatedSegments } from '../tables/translations';
 import type { NoteEdit, TranscriptSegment, TranslatedSegment } from '../types';
 import { assertBelowLimit, requireOwnNote, type ActionContext } from './action-context';
-import { buildCreateNoteChange } from './recording-actions';
 
 export const UNDO_WINDOW_MS = 6000;
 /** Lets a tap on Undo succeed while the toast is sliding out. */
@@ -26,6 +25,8 @@ export interface NoteActions {
   undoDeleteNote(noteId: string): Promise<boolean>;
   /** Queues a failed or held note again. */
   retryNote(noteId: string): Promise<void>;
+  /** Transcribes what the server has of a recording that another phone did not finish. */
+  finishAbandonedRecording(noteId: string): Promise<void>;
   correctSegment(noteId: string, segmentIndex: number, text: string): Promise<void>;
   addBookmark(noteId: string, positionMs: number): Promise<void>;
   deleteBookmark(noteId: string, bookmarkId: string): Promise<void>;
@@ -43,6 +44,11 @@ async function setDeleteTime(
 ): Promise<void> {
   await updateNoteRow(tx, noteId, { deleteAtMs: timeMs });
   tx.publish('note_tags', 'deletions', 'uploads');
+}
+
+async function queueUpload(tx: Transaction, noteId: string): Promise<void> {
+  await updateNoteRow(tx, noteId, { uploadState: 'waiting', uploadErrorCode: null });
+  tx.publish('uploads');
 }
 
 export function createNoteActions(context: ActionContext): NoteActions {
@@ -97,8 +103,14 @@ export function createNoteActions(context: ActionContext): NoteActions {
         if (!row.isOnServer) {
           await addPendingChange(tx, buildCreateNoteChange(row.note));
         }
-        await updateNoteRow(tx, noteId, { uploadState: 'waiting', uploadErrorCode: null });
-        tx.publish('uploads');
+        await queueUpload(tx, noteId);
+      }),
+
+    // With no audio to send, the upload queue only asks the server to transcribe the bytes it has.
+    finishAbandonedRecording: noteId =>
+      database.write(async tx => {
+        await requireOwnNote(tx.db, userId, noteId);
+        await queueUpload(tx, noteId);
       }),
 
     correctSegment: (noteId, segmentIndex, text) =>

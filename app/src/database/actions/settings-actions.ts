@@ -1,11 +1,9 @@
 import { AUTO_LANGUAGE, routes, type User } from '@sayline/contracts';
 import { eq } from 'drizzle-orm';
-import { getNoteDirectory } from '../audio-paths';
 import { addPendingChange } from '../pending-changes';
 import { notes, refusedChanges } from '../schema';
-import { updateNoteRow } from '../tables/notes';
 import { getPreferences, savePreferences } from '../tables/preferences';
-import { isAudioRemovable } from '../tables/uploads';
+import { isAudioRemovable, removeLocalAudio } from '../tables/uploads';
 import type { Preferences } from '../types';
 import type { ActionContext } from './action-context';
 
@@ -23,7 +21,7 @@ export interface SettingsActions {
 }
 
 export function createSettingsActions(context: ActionContext): SettingsActions {
-  const { database, fileStore, userId, getEditedAt } = context;
+  const { database, getEditedAt } = context;
   return {
     updateSettings: edit =>
       database.write(tx =>
@@ -57,14 +55,7 @@ export function createSettingsActions(context: ActionContext): SettingsActions {
         db.select({ id: notes.id }).from(notes).where(isAudioRemovable),
       );
       for (const { id } of rows) {
-        await database.write(async tx => {
-          await updateNoteRow(tx, id, {
-            localAudioPath: null,
-            localByteCount: 0,
-            isAudioDownloaded: false,
-          });
-          await fileStore.remove(getNoteDirectory(userId, id));
-        });
+        await database.write(tx => removeLocalAudio(tx, context, id));
       }
     },
   };

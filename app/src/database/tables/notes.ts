@@ -104,6 +104,12 @@ function isProcessing(note: Note): boolean {
   );
 }
 
+/** True when another phone ended the upload before this one had sent all of its audio. */
+export function isUploadTruncated(row: NoteRow): boolean {
+  const { isAudioComplete, audioByteCount } = row.serverNote;
+  return isAudioComplete && !row.isAudioDownloaded && audioByteCount < row.localByteCount;
+}
+
 export async function saveServerNote(tx: Transaction, serverNote: Note): Promise<void> {
   const columns = {
     teamId: serverNote.teamId,
@@ -124,5 +130,9 @@ export async function saveServerNote(tx: Transaction, serverNote: Note): Promise
     note,
     ...(isAccepted && { uploadState: null, uploadErrorCode: null }),
   });
+  if (isUploadTruncated({ ...row, serverNote })) {
+    await updateNoteRow(tx, note.id, { uploadState: 'waiting', uploadErrorCode: null });
+    tx.publish('uploads');
+  }
   await updateDerivedRows(tx, note, row.note);
 }

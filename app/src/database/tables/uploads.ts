@@ -1,9 +1,17 @@
 import { and, count, eq, inArray, isNotNull, not, sql, sum } from 'drizzle-orm';
+import { getNoteDirectory } from '../audio-paths';
 import type { SqlDatabase, Transaction } from '../local-database';
+import { buildCreateNoteChange } from '../outbox-change';
+import { addPendingChange } from '../pending-changes';
+import type { NoteFiles } from '../remove-note';
 import { notes, outbox } from '../schema';
 import type { StorageUsage, UnsyncedWork } from '../types';
+import { updateNoteRow } from './notes';
 
-const isAudioOnServer = sql`${notes.serverNote} ->> 'remoteAudioKey' IS NOT NULL`;
+const isAudioOnServer = sql`(
+  ${notes.serverNote} ->> 'remoteAudioKey' IS NOT NULL
+  AND (${notes.isAudioDownloaded} OR ${notes.serverNote} ->> 'audioByteCount' >= ${notes.localByteCount})
+)`;
 
 /** Local audio that the server can serve again. */
 export const isAudioRemovable = and(isNotNull(notes.localAudioPath), isAudioOnServer);
@@ -19,10 +27,27 @@ export async function resumeHeldNotes(tx: Transaction): Promise<void> {
         'untranscribed_audio_limit_exceeded',
       ]),
     )
-    .returning({ id: notes.id });
-  for (const { id } of rows) {
+    .returning();
+  for (const { id, note, uploadedByteCount, localDurationSec } of rows) {
+    if (note.source === 'imported' && uploadedByteCount === 0) {
+      // The new minutes may still be too few, which the server can tell without the audio.
+      await addPendingChange(tx, buildCreateNoteChange(note, localDurationSec));
+    }
     tx.publish('uploads', 'notes', `note:${id}`);
   }
+}
+
+export async function removeLocalAudio(
+  tx: Transaction,
+  files: NoteFiles,
+  noteId: string,
+): Promise<void> {
+  await updateNoteRow(tx, noteId, {
+    localAudioPath: null,
+    localByteCount: 0,
+    isAudioDownloaded: false,
+  });
+  await files.fileStore.remove(getNoteDirectory(files.userId, noteId));
 }
 
 export async function getStorageUsage(db: SqlDatabase): Promise<StorageUsage> {
@@ -44,7 +69,7 @@ export async function getUnsyncedWork(db: SqlDatabase): Promise<UnsyncedWork> {
   const [recordings] = await db
     .select({ count: count() })
     .from(notes)
-    .where(and(isNotNull(notes.localAudioPath), not(sql`(${isAudioOnServer})`)));
+    .where(and(isNotNull(notes.localAudioPath), not(isAudioOnServer)));
   const [changes] = await db
     .select({ count: count() })
     .from(outbox)
