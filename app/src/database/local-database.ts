@@ -35,7 +35,7 @@ export class DatabaseClosedError extends Error {
 }
 
 /** `values` as a subquery with one bound parameter, so that a list of any length fits. */
-export function selectValues(values: readonly string[]): SQL {
+export function selectValues(values: readonly (string | number)[]): SQL {
   return sql`(SELECT value FROM json_each(${JSON.stringify(values)}))`;
 }
 

@@ -36,6 +36,23 @@ it('continues after the last stored page when a pull is interrupted', async () =
   expect((await context.getNote(id)).excerpt).toBe('One.');
 });
 
+it('pulls a large page again when only a part of it was stored', async () => {
+  const context = await openTestAccount();
+  const changes = Array.from({ length: 60 }, () => buildNoteChanges()).flat();
+  const unstorableChanges = buildNoteChanges({ ownerId: null });
+  context.api.handlers.getChanges = jest
+    .fn()
+    .mockReturnValueOnce(buildPage('61', false, [...changes, ...unstorableChanges]))
+    .mockReturnValueOnce(buildPage('61', false, [...changes, ...buildNoteChanges({ id })]));
+
+  await expect(pullChanges(context)).rejects.toThrow();
+  await pullChanges(context);
+
+  const cursors = context.api.getRequests('getChanges').map(request => request.query.cursor);
+  expect(cursors).toEqual(['', '']);
+  expect(await context.getNote(id)).not.toBeNull();
+});
+
 it('keeps a pending title on top of the pulled note', async () => {
   const { actions, getNote, pull } = await openNote();
   await actions.updateNote(id, { title: 'Mine' });

@@ -9,6 +9,9 @@ import { getStoredValue, setStoredValue } from '../database/tables/stored-values
 import { applyChanges } from './apply-changes';
 import type { SyncContext } from './sync-context';
 
+/** Screens can read only between transactions, so a large page is saved in several. */
+const MAX_CHANGES_PER_TRANSACTION = 25;
+
 export async function getSyncCursor(db: SqlDatabase): Promise<string> {
   return (await getStoredValue(db, 'syncCursor')) ?? '';
 }
@@ -34,6 +37,19 @@ async function savePage(
   }
 }
 
+/** Only the last part advances the cursor, so a page that is interrupted is pulled again. */
+function splitPage(page: SyncPage, previousCursor: string): SyncPage[] {
+  const partCount = Math.max(1, Math.ceil(page.changes.length / MAX_CHANGES_PER_TRANSACTION));
+  return Array.from({ length: partCount }, (_value, partIndex) => {
+    const start = partIndex * MAX_CHANGES_PER_TRANSACTION;
+    const part = {
+      ...page,
+      changes: page.changes.slice(start, start + MAX_CHANGES_PER_TRANSACTION),
+    };
+    return partIndex === partCount - 1 ? part : { ...part, cursor: previousCursor, hasMore: true };
+  });
+}
+
 /** Pulls every page of changes. Resolves to the number of changes. */
 export async function pullChanges(context: SyncContext): Promise<number> {
   const { api, database } = context;
@@ -45,14 +61,16 @@ export async function pullChanges(context: SyncContext): Promise<number> {
   while (hasMore) {
     const cursor = await database.read(getSyncCursor);
     const page = await api.request('getChanges', { query: { cursor } });
-    hasMore = await database.write(async tx => {
-      if ((await getSyncCursor(tx.db)) !== cursor) {
-        // The cursor was reset during the request, so this page does not follow it.
-        return true;
-      }
-      await savePage(tx, context, page, sentEntries);
-      return page.hasMore;
-    });
+    for (const part of splitPage(page, cursor)) {
+      hasMore = await database.write(async tx => {
+        if ((await getSyncCursor(tx.db)) !== cursor) {
+          // The cursor was reset during the request, so this page does not follow it.
+          return true;
+        }
+        await savePage(tx, context, part, sentEntries);
+        return part.hasMore;
+      });
+    }
     changeCount += page.changes.length;
     await updateSearchIndex(database, 'done');
   }

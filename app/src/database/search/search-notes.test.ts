@@ -161,6 +161,14 @@ it('finds all of many notes that were created in the same second', async () => {
   expect(await search(context, 'budget', { limit: 50 })).toHaveLength(30);
 });
 
+it('finds all of several long notes that arrive together', async () => {
+  const segments = [...Array.from({ length: 1000 }, () => 'Filler.'), 'Budget.'];
+  const changes = Array.from({ length: 3 }, () => buildNoteChanges({}, segments)).flat();
+  const context = await openTestAccount({ changes });
+
+  expect(await search(context, 'budget')).toHaveLength(3);
+});
+
 it("finds a teammate's note in the team scope only", async () => {
   const context = await openNote(['Budget.'], { ownerId: randomUUID(), teamId: randomUUID() });
 

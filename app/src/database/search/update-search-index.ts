@@ -2,14 +2,17 @@ import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { LocalDatabase, SqlDatabase } from '../local-database';
 import { notes, searchDocuments, searchQueue } from '../schema';
 import { foldSegmentText } from './fold-text';
-import { deleteSearchDocuments, insertSearchDocument } from './search-documents';
+import {
+  deleteSearchDocuments,
+  insertSearchDocuments,
+  type SearchDocument,
+} from './search-documents';
 import { TITLE_SOURCE, TRANSCRIPT_SOURCE } from './search-queue';
 import { getPartOffsets } from './part-offsets';
 
-/** Documents per transaction. Screens can read between transactions. */
-const BATCH_SIZE = 20;
-const DOCUMENT_IDS_PER_SECOND = 16;
-const LAST_SECOND = 2 ** 33;
+// The limits of one transaction. Screens can read only between transactions.
+const MAX_BATCH_DOCUMENT_COUNT = 20;
+const MAX_BATCH_SEGMENT_COUNT = 1500;
 const HIGH_SURROGATE = /[\uD800-\uDBFF]/g;
 
 interface QueuedDocument {
@@ -36,43 +39,32 @@ function selectSourceTexts({ noteId, source }: QueuedDocument): SQL {
   }
 }
 
-/**
- * Ids ascend from the newest note to the oldest. FTS5 returns matches in id order, so a search
- * stops after one page of notes however common the query is.
- */
-async function allocateDocumentId(db: SqlDatabase, createdAtMs: number): Promise<number> {
-  const firstId = (LAST_SECOND - Math.floor(createdAtMs / 1000)) * DOCUMENT_IDS_PER_SECOND;
-  const [id] = await db.get<[number]>(sql`
-    WITH RECURSIVE candidates (id) AS (
-      SELECT CAST(${firstId} AS INTEGER)
-      UNION ALL
-      SELECT candidates.id + 1 FROM candidates JOIN search_documents USING (id)
-    )
-    SELECT max(id) FROM candidates
-  `);
-  return id;
+/** Folds the first of `queue`, and further ones until they reach MAX_BATCH_SEGMENT_COUNT. */
+async function loadBatch(db: SqlDatabase, queue: QueuedDocument[]): Promise<SearchDocument[]> {
+  const batch: SearchDocument[] = [];
+  let segmentCount = 0;
+  for (const document of queue) {
+    const rows = await db.values<[string]>(selectSourceTexts(document));
+    const texts = rows.map(([text]) => foldSegmentText(text));
+    const segmentOffsets = getPartOffsets(texts.map(getSqlLength));
+    batch.push({ ...document, segmentOffsets, text: texts.join('') });
+    segmentCount += texts.length;
+    if (segmentCount >= MAX_BATCH_SEGMENT_COUNT) {
+      break;
+    }
+  }
+  return batch;
 }
 
-async function indexDocument(db: SqlDatabase, document: QueuedDocument): Promise<void> {
-  const { noteId, source } = document;
-  await db
-    .delete(searchQueue)
-    .where(and(eq(searchQueue.noteId, noteId), eq(searchQueue.source, source)));
-  await deleteSearchDocuments(
+async function saveBatch(db: SqlDatabase, batch: SearchDocument[]): Promise<void> {
+  const keys = JSON.stringify(batch.map(({ noteId, source }) => [noteId, source]));
+  const isInBatch = sql`(note_id, source) IN (SELECT value ->> 0, value ->> 1 FROM json_each(${keys}))`;
+  await db.delete(searchQueue).where(isInBatch);
+  await deleteSearchDocuments(db, isInBatch);
+  await insertSearchDocuments(
     db,
-    and(eq(searchDocuments.noteId, noteId), eq(searchDocuments.source, source)),
+    batch.filter(document => document.text !== ''),
   );
-  const rows = await db.values<[string]>(selectSourceTexts(document));
-  const texts = rows.map(([text]) => foldSegmentText(text));
-  if (texts.length > 0) {
-    await insertSearchDocument(db, {
-      id: await allocateDocumentId(db, document.createdAtMs),
-      noteId,
-      source,
-      segmentOffsets: getPartOffsets(texts.map(getSqlLength)),
-      text: texts.join(''),
-    });
-  }
 }
 
 function listQueuedDocuments(db: SqlDatabase, scope: 'all' | 'done'): Promise<QueuedDocument[]> {
@@ -91,7 +83,7 @@ function listQueuedDocuments(db: SqlDatabase, scope: 'all' | 'done'): Promise<Qu
       ),
     )
     .orderBy(desc(notes.createdAtMs))
-    .limit(BATCH_SIZE);
+    .limit(MAX_BATCH_DOCUMENT_COUNT);
 }
 
 /** Indexes the queued documents: `all`, or only those of notes whose transcript is `done`. */
@@ -99,14 +91,14 @@ export async function updateSearchIndex(
   database: LocalDatabase,
   scope: 'all' | 'done',
 ): Promise<void> {
-  let indexedCount = BATCH_SIZE;
-  while (indexedCount === BATCH_SIZE) {
-    indexedCount = await database.write(async ({ db }) => {
-      const documents = await listQueuedDocuments(db, scope);
-      for (const document of documents) {
-        await indexDocument(db, document);
+  let hasMore = true;
+  while (hasMore) {
+    hasMore = await database.write(async ({ db }) => {
+      const queue = await listQueuedDocuments(db, scope);
+      if (queue.length > 0) {
+        await saveBatch(db, await loadBatch(db, queue));
       }
-      return documents.length;
+      return queue.length > 0;
     });
   }
 }
