@@ -4,8 +4,8 @@ import type { ServerContext } from '../context';
 import type { Database } from '../database/database';
 import { jobHeartbeats } from '../database/schema/jobs';
 
-const HEARTBEAT_INTERVAL_MS = 3000;
-const HEARTBEAT_DEADLINE = sql`now() - interval '15 seconds'`;
+const HEARTBEAT_INTERVAL_MS = 2000;
+const HEARTBEAT_DEADLINE = sql`now() - interval '10 seconds'`;
 
 async function recordHeartbeats(database: Database, jobIds: string[]): Promise<void> {
   if (jobIds.length > 0) {

@@ -47,8 +47,8 @@ export async function enqueueJob<Payload>(
   payload: Payload,
   options: EnqueueOptions = {},
 ): Promise<void> {
-  await database.execute(sql`
-    select 1 from graphile_worker.add_job(
+  const { rows } = await database.execute<{ id: string | null }>(sql`
+    select id from graphile_worker.add_job(
       identifier => ${job.name},
       payload => ${JSON.stringify(payload)}::json,
       queue_name => ${options.queueName ?? null},
@@ -57,4 +57,8 @@ export async function enqueueJob<Payload>(
       job_key => ${options.jobKey ?? null},
       priority => ${options.priority ?? 0}
     )`);
+  // add_job adds nothing when a worker takes the job with this key during the call.
+  if (!rows[0]?.id) {
+    await enqueueJob(database, job, payload, options);
+  }
 }

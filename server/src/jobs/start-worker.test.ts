@@ -96,3 +96,57 @@ it('leaves a long job with a heartbeat locked', async () => {
 
   expect(await readLockOwner(id)).toBe('long_running');
 });
+
+/** Runs `statement` in a transaction that stays open until the returned function is called. */
+async function holdRowLock(statement) {
+  const client = await database.$client.connect();
+  await client.query(`begin; ${statement}`);
+  return () => client.query('commit').finally(() => client.release());
+}
+
+async function findBlockedBackendId() {
+  const { rows } = await database.execute(sql`
+    select pid from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`);
+  return rows[0]?.pid ?? Promise.reject(new Error('No statement is waiting for a lock'));
+}
+
+it('takes further jobs after losing the connection that completes a job', async () => {
+  let releaseLock;
+  const interruptedJob = createJob('interrupted', {
+    async run() {
+      releaseLock = await holdRowLock('select 1 from graphile_worker._private_jobs for update');
+    },
+  });
+  const laterJob = createJob('later');
+  await enqueueJob(database, interruptedJob, {});
+  const worker = await startWorker(server.context, [interruptedJob, laterJob]);
+  const backendId = await vi.waitFor(findBlockedBackendId, { timeout: 10_000 });
+
+  await database.execute(sql`select pg_terminate_backend(${backendId}, 10000)`);
+  await releaseLock();
+  await database.execute(sql`delete from graphile_worker._private_jobs`);
+  await enqueueJob(database, laterJob, {});
+
+  await expect.poll(() => laterJob.run, { timeout: 10_000 }).toHaveBeenCalledOnce();
+  await worker.stop();
+});
+
+it('enqueues a job whose key belongs to one that a worker takes at that moment', async () => {
+  const job = createJob('keyed');
+  await enqueueJob(database, job, {}, { jobKey: 'key' });
+  onTestFinished(() => database.execute(sql`delete from graphile_worker._private_jobs`));
+  const commitTaking = await holdRowLock(
+    "update graphile_worker._private_jobs set locked_by = 'worker', locked_at = now()",
+  );
+
+  const enqueued = enqueueJob(database, job, {}, { jobKey: 'key' });
+  await vi.waitFor(findBlockedBackendId, { timeout: 10_000 });
+  await commitTaking();
+  await enqueued;
+
+  const { rows } = await database.execute(
+    sql`select key from graphile_worker.jobs where locked_at is null`,
+  );
+  expect(rows).toEqual([{ key: 'key' }]);
+});

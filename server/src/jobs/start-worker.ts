@@ -1,10 +1,11 @@
-import { parseCronItems, run, type Runner } from 'graphile-worker';
+import { parseCronItems, run, type Runner, type WorkerEvents } from 'graphile-worker';
 import type { ServerContext } from '../context';
 import { createPool } from '../database/database';
 import { createTask } from './create-task';
 import { runHeartbeat } from './heartbeat';
 import type { Job, JobPool } from './job';
 import { createQueueLogger } from './queue-logger';
+import { superviseRunner } from './supervise-runner';
 
 const AUDIO_CONCURRENCY = 4;
 const PLAYBACK_CONCURRENCY = 2;
@@ -36,16 +37,17 @@ export async function startWorker(context: ServerContext, jobs: Job<unknown>[]):
   const pgPool = createPool(config.DATABASE_URL, QUEUE_POOL_SIZE, logger);
   const runningJobIds = new Set<string>();
 
-  function startRunner(pool: JobPool): Promise<Runner> {
+  function startRunner(pool: JobPool, events: WorkerEvents): Promise<Runner> {
     const poolJobs = jobs.filter(job => job.pool === pool);
     return run({
       pgPool,
+      events,
       logger: createQueueLogger(logger),
       concurrency: concurrencyByPool[pool],
       pollInterval: POLL_INTERVAL_MS,
       noHandleSignals: true,
       gracefulShutdownAbortTimeout: DRAIN_TIMEOUT_MS,
-      // Only the batched forms are retried after a lost connection, and awaited on shutdown.
+      // Only the batched forms are awaited on shutdown, and do not end the process when they fail.
       preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
       taskList: Object.fromEntries(
         poolJobs.map(job => [job.name, createTask(context, job, runningJobIds)]),
@@ -56,15 +58,18 @@ export async function startWorker(context: ServerContext, jobs: Job<unknown>[]):
     });
   }
 
-  const runners = await Promise.all([...new Set(jobs.map(job => job.pool))].map(startRunner));
+  const runners = await Promise.all(
+    [...new Set(jobs.map(job => job.pool))].map(pool =>
+      superviseRunner(events => startRunner(pool, events), logger),
+    ),
+  );
   const heartbeatController = new AbortController();
   const heartbeat = runHeartbeat(context, runningJobIds, heartbeatController.signal);
 
   return {
-    ended: Promise.race(runners.map(runner => runner.promise)),
+    ended: Promise.race(runners.map(runner => runner.ended)),
     async stop() {
-      // Stopping a runner that has already ended rejects.
-      await Promise.allSettled(runners.map(runner => runner.stop()));
+      await Promise.all(runners.map(runner => runner.stop()));
       heartbeatController.abort();
       await heartbeat;
       await pgPool.end();
