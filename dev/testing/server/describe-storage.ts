@@ -84,6 +84,14 @@ export function describeStorage(name: string, storage: ObjectStorage): void {
       expect(await storage.listKeys(prefix)).toEqual([]);
     });
 
+    it('keeps an object when it deletes the interrupted writes to its key', async () => {
+      await storage.putObject(key, Buffer.from('audio'));
+
+      await storage.deleteInterruptedWrites(key);
+
+      expect(await storage.listKeys(prefix)).toEqual([key]);
+    });
+
     it('deletes only the objects under a prefix', async () => {
       await storage.putObject(`${prefix}note/parts/0`, Buffer.from('deleted'));
       await storage.putObject(`${prefix}note-2/audio`, Buffer.from('kept'));

@@ -36,21 +36,26 @@ export const joinAudioJob: Job<{ noteId: string }> = {
   },
 };
 
-export const deletePartsJob: Job<{ noteId: string }> = {
+export const deletePartsJob: Job<{ noteId: string; remoteAudioKey: string }> = {
   name: 'delete_audio_parts',
   pool: 'general',
   maxAttempts: MAX_JOB_ATTEMPTS,
 
-  async run({ database, storage }, { noteId }) {
+  async run({ database, storage }, { noteId, remoteAudioKey }) {
     await database.delete(audioParts).where(eq(audioParts.noteId, noteId));
     await storage.deletePrefix(getPartsPrefix(noteId));
+    // A worker that was killed while it stored the playback audio has left a partial copy.
+    await storage.deleteInterruptedWrites(remoteAudioKey);
   },
 };
 
 /** The parts are needed until the note is transcribed and its playback audio is stored. */
 export async function deletePartsIfUnused(transaction: Transaction, note: NoteRow): Promise<void> {
   if (note.status === 'done' && note.remoteAudioKey !== null) {
-    await enqueueJob(transaction, deletePartsJob, { noteId: note.id });
+    await enqueueJob(transaction, deletePartsJob, {
+      noteId: note.id,
+      remoteAudioKey: note.remoteAudioKey,
+    });
   }
 }
 

@@ -6,6 +6,8 @@ import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { ObjectNotFoundError, type ByteRange, type ObjectStorage } from './object-storage';
 
+const TEMPORARY_EXTENSION = '.tmp';
+
 function isMissingPathError(error: unknown): boolean {
   return (error as NodeJS.ErrnoException).code === 'ENOENT';
 }
@@ -21,7 +23,7 @@ export class DiskStorage implements ObjectStorage {
   async putObject(key: string, body: Uint8Array | Readable): Promise<void> {
     const filePath = this.getPath(key);
     const directory = path.dirname(filePath);
-    const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
+    const temporaryPath = `${filePath}.${randomUUID()}${TEMPORARY_EXTENSION}`;
     await mkdir(directory, { recursive: true });
     try {
       const source = body instanceof Readable ? body : Readable.from([body]);
@@ -68,6 +70,15 @@ export class DiskStorage implements ObjectStorage {
 
   async deleteObject(key: string): Promise<void> {
     await rm(this.getPath(key), { force: true });
+  }
+
+  async deleteInterruptedWrites(key: string): Promise<void> {
+    const siblingKeys = await this.listKeys(`${path.dirname(key)}/`);
+    for (const siblingKey of siblingKeys) {
+      if (siblingKey.startsWith(`${key}.`) && siblingKey.endsWith(TEMPORARY_EXTENSION)) {
+        await this.deleteObject(siblingKey);
+      }
+    }
   }
 
   async deletePrefix(prefix: string): Promise<void> {

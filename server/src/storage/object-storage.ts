@@ -26,6 +26,8 @@ export interface ObjectStorage {
   listKeys(prefix: string): Promise<string[]>;
   /** A missing object is not an error. */
   deleteObject(key: string): Promise<void>;
+  /** Removes the remains of interrupted writes to `key`. A write that is running can fail. */
+  deleteInterruptedWrites(key: string): Promise<void>;
   /** Also removes the remains of interrupted writes. */
   deletePrefix(prefix: string): Promise<void>;
 }

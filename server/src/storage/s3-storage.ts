@@ -77,12 +77,17 @@ export class S3Storage implements ObjectStorage {
     await this.client.deleteObject(this.getLocation(key));
   }
 
-  async deletePrefix(prefix: string): Promise<void> {
-    const { Bucket, Key: Prefix } = this.getLocation(prefix);
+  async deleteInterruptedWrites(key: string): Promise<void> {
+    const { Bucket, Key: Prefix } = this.getLocation(key);
     const { Uploads = [] } = await this.client.listMultipartUploads({ Bucket, Prefix });
     for (const { Key, UploadId } of Uploads) {
       await this.client.abortMultipartUpload({ Bucket, Key, UploadId });
     }
+  }
+
+  async deletePrefix(prefix: string): Promise<void> {
+    await this.deleteInterruptedWrites(prefix);
+    const { Bucket } = this.getLocation(prefix);
     const keys = await this.listKeys(prefix);
     for (let offset = 0; offset < keys.length; offset += MAX_KEYS_PER_DELETE) {
       const Objects = keys

@@ -94,6 +94,17 @@ describe('an import', () => {
     expect(await listObjectNames(noteId)).toEqual(['audio.mp3']);
   });
 
+  test('leaves no remains of a write that a killed worker began', async () => {
+    const user = await server.signIn();
+    const noteId = await createUploadedNote(user, audio);
+    await server.context.storage.putObject(`notes/${noteId}/audio.mp3.interrupted.tmp`, audio);
+
+    await transcribe(user, noteId);
+    await server.runAllJobs();
+
+    expect(await listObjectNames(noteId)).toEqual(['audio.mp3']);
+  });
+
   test('gets a title from its content when nobody named it', async () => {
     const user = await server.signIn();
 
