@@ -123,3 +123,17 @@ it('keeps the objects of earlier segments when a transcript grows', async () => 
   await waitFor(() => expect(getValue().segments).toHaveLength(201));
   expect(earlier.every((segment, index) => getValue().segments[index] === segment)).toBe(true);
 });
+
+it('shows no fewer segments while a growing transcript loads its new page', async () => {
+  const { getValue, receive, values } = await renderQuery(
+    () => useSegments(id),
+    buildNoteChanges({ id }, buildTexts(200)),
+  );
+  await waitFor(() => expect(getValue().segments).toHaveLength(200));
+  values.length = 0;
+
+  await receive(buildSegmentChanges(id, buildTexts(201)).slice(2));
+
+  await waitFor(() => expect(getValue().segments).toHaveLength(201));
+  expect(Math.min(...values.map(value => value.segments.length))).toBeGreaterThanOrEqual(200);
+});

@@ -1,6 +1,6 @@
 import { SEGMENT_PAGE_SIZE } from '@sayline/contracts';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useAccountContext } from '../../session/use-session';
 import { countSegments, listSegments } from '../tables/segments';
 import { countTranslatedSegments, listTranslatedSegments } from '../tables/translations';
@@ -15,10 +15,10 @@ export interface SegmentList<Row> {
   isComplete: boolean;
 }
 
-function getLoadedPages<Row>(results: UseQueryResult<Row[]>[]): Row[][] {
-  const firstMissingIndex = results.findIndex(result => result.data === undefined);
-  const loadedResults = firstMissingIndex === -1 ? results : results.slice(0, firstMissingIndex);
-  return loadedResults.map(result => result.data ?? []);
+/** Null while a page is loading, so that only the last page to arrive causes a render. */
+function getAllPages<Row>(results: UseQueryResult<Row[]>[]): Row[][] | null {
+  const pages = results.map(result => result.data);
+  return pages.every(page => page !== undefined) ? pages : null;
 }
 
 /**
@@ -34,15 +34,20 @@ function usePagedSegments<Row>(
   const segmentCount = useLiveQuery(countQuery);
   const laterPageCount =
     firstPage && segmentCount ? Math.ceil(segmentCount / SEGMENT_PAGE_SIZE) - 1 : 0;
-  const laterPages = useQueries({
+  const loadedPages = useQueries({
     queries: Array.from({ length: laterPageCount }, (_value, index) =>
       getLiveQueryOptions(userId, getPageQuery(index + 1)),
     ),
-    combine: getLoadedPages<Row>,
+    combine: getAllPages<Row>,
   });
+  // While a growing transcript loads its new page, the earlier ones stay.
+  const [laterPages, setLaterPages] = useState(loadedPages ?? []);
+  if (loadedPages && loadedPages !== laterPages) {
+    setLaterPages(loadedPages);
+  }
   const segments = useMemo(() => (firstPage ?? []).concat(...laterPages), [firstPage, laterPages]);
   const isLoading = firstPage === undefined;
-  const hasAllPages = segmentCount !== undefined && laterPages.length === laterPageCount;
+  const hasAllPages = segmentCount !== undefined && loadedPages !== null;
   return { segments, isLoading, isComplete: !isLoading && hasAllPages };
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useIsKeyboardVisible } from '../../components/use-keyboard';
+import { useSegments } from '../../database/hooks/use-segments';
 import type { LocalNote } from '../../database/types';
 import { AiTab } from './ai/AiTab';
 import { Collapsible } from './components/Collapsible';
@@ -10,7 +11,6 @@ import { FindBar } from './components/FindBar';
 import { NoteHeader } from './components/NoteHeader';
 import { NoteToolbar } from './components/NoteToolbar';
 import { useNoteTrack } from './hooks/use-note-track';
-import { useTranscript } from './hooks/use-transcript';
 import { useNoteViewState, useNoteViewStore } from './NoteViewProvider';
 import { PlayerBar } from './player/PlayerBar';
 import { NoteSheets, type NoteSheetName } from './sheets/NoteSheets';
@@ -38,7 +38,7 @@ export function NoteView(props: NoteViewProps): ReactElement {
   const { t } = useTranslation('note');
   const [tab, setTab] = useState(getInitialTab(props));
   const [openSheet, setOpenSheet] = useState<NoteSheetName | null>(null);
-  const segments = useTranscript(note.id);
+  const { segments } = useSegments(note.id);
   const viewStore = useNoteViewStore();
   const isFinding = useNoteViewState(state => state.findRequest !== null);
   const isHeaderCollapsed = useNoteViewState(state => state.isHeaderCollapsed);
@@ -93,13 +93,9 @@ export function NoteView(props: NoteViewProps): ReactElement {
             onRetranscribe={() => setOpenSheet('retranscribe')}
           />
         )}
-        {tab === 'ai' && <AiTab note={note} isOwner={note.isOwn} />}
+        {tab === 'ai' && <AiTab note={note} />}
         {tab === 'translations' && (
-          <TranslationsTab
-            note={note}
-            isOwner={note.isOwn}
-            initialLanguage={initialTranslationLanguage}
-          />
+          <TranslationsTab note={note} initialLanguage={initialTranslationLanguage} />
         )}
       </View>
       <PlayerBar note={note} isCompact={tab === 'ai' || isTypingOnScreen} />
