@@ -1,7 +1,5 @@
 /** The header without its optional CRC. */
 export const ADTS_HEADER_BYTE_COUNT = 7;
-/** The largest value of the header's 13-bit length field. */
-export const MAX_ADTS_FRAME_BYTE_COUNT = 8191;
 
 const SAMPLES_PER_BLOCK = 1024;
 const SAMPLE_RATES = [

@@ -1,5 +1,4 @@
 import { readFile } from 'node:fs/promises';
-import path from 'node:path';
 import {
   countWorstCaseTokens,
   createCompletion,
@@ -7,6 +6,7 @@ import {
   startScriptedChatServer,
 } from '@sayline/dev/models/language/scripted-chat-server';
 import { insertDoneNote } from '@sayline/dev/server/insert-done-note';
+import { getCorpusPath } from '@sayline/dev/testing/server/integration-environment';
 import { setUpTestServer } from '@sayline/dev/testing/server/set-up-test-server';
 import { afterAll, describe, expect, it } from 'vitest';
 import { HttpLanguageModel } from './http-language-model';
@@ -35,7 +35,7 @@ const server = await setUpTestServer({
 });
 
 async function readMeeting(name) {
-  const file = path.join(process.env.CORPUS_DIRECTORY, 'meetings', `${name}.json`);
+  const file = getCorpusPath('meetings', `${name}.json`);
   return JSON.parse(await readFile(file, 'utf8')).segments.map(segment => ({
     text: segment.text,
     startMs: segment.start_ms,
