@@ -16,6 +16,12 @@ export const MAX_TAGS_PER_NOTE = 50;
 export const MAX_BOOKMARKS_PER_NOTE = 1000;
 export const MAX_ANSWERS_PER_NOTE = 500;
 export const MAX_NOTES_PER_USER = 100_000;
+export const MAX_SESSIONS_PER_USER = 100;
+
+/** The server remembers each deleted id. At these counts it refuses creations, never a deletion. */
+export const MAX_DELETED_NOTES_PER_USER = 200_000;
+export const MAX_DELETED_TAGS_PER_USER = 20_000;
+export const MAX_DELETED_BOOKMARKS_PER_NOTE = 10_000;
 
 export const MAX_AUDIO_BYTE_COUNT = 500 * MEBIBYTE;
 export const MAX_UPLOAD_PART_BYTE_COUNT = MEBIBYTE;

@@ -1,7 +1,9 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { MAX_SESSIONS_PER_USER } from '@sayline/contracts';
+import { and, desc, eq, gt, inArray, lt, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { Database, Queryable } from '../database/database';
+import { definePreparedQuery } from '../database/prepared-query';
 import { sessions, users, type UserRow } from '../database/schema/accounts';
 import { ApiError } from '../http/api-error';
 import type { Job } from '../jobs/job';
@@ -14,6 +16,16 @@ function getRequestTokenHash(request: FastifyRequest): string {
   return hashToken(request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1] ?? '');
 }
 
+async function deleteExcessSessions(database: Queryable, userId: string): Promise<void> {
+  const oldestSessions = database
+    .select({ tokenHash: sessions.tokenHash })
+    .from(sessions)
+    .where(eq(sessions.userId, userId))
+    .orderBy(desc(sessions.expiresAt))
+    .offset(MAX_SESSIONS_PER_USER);
+  await database.delete(sessions).where(inArray(sessions.tokenHash, oldestSessions));
+}
+
 /** Returns a session token that is valid for one year. Only its hash is stored. */
 export async function createSession(database: Queryable, userId: string): Promise<string> {
   const sessionToken = randomBytes(32).toString('base64url');
@@ -22,20 +34,25 @@ export async function createSession(database: Queryable, userId: string): Promis
     userId,
     expiresAt: sql`now() + interval '1 year'`,
   });
+  await deleteExcessSessions(database, userId);
   return sessionToken;
 }
+
+const selectSession = definePreparedQuery('select_session', database =>
+  database
+    .select({ user: users })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(
+      and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), gt(sessions.expiresAt, sql`now()`)),
+    ),
+);
 
 export async function authenticateRequest(
   database: Database,
   request: FastifyRequest,
 ): Promise<UserRow> {
-  const [session] = await database
-    .select({ user: users })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(
-      and(eq(sessions.tokenHash, getRequestTokenHash(request)), gt(sessions.expiresAt, sql`now()`)),
-    );
+  const [session] = await selectSession(database, { tokenHash: getRequestTokenHash(request) });
   if (!session) {
     throw new ApiError('unauthenticated', 'The Authorization header has no valid session token');
   }

@@ -16,6 +16,9 @@ import { getAdtsPositionAfter } from './adts-audio';
 
 /** Per account, in all notes that are not `done`: ten imports of the largest size. */
 export const MAX_UNTRANSCRIBED_BYTE_COUNT = 10 * MAX_AUDIO_BYTE_COUNT;
+/** A note with this many parts takes no further small one. A 4-hour recording has 7,200. */
+export const MAX_PART_COUNT = 30_000;
+const SMALL_PART_BYTE_COUNT = 4096;
 
 export const uploadAudioPart: RouteHandler<'uploadAudioPart'> = async (context, call) => {
   const { byteOffset } = call.query;
@@ -84,6 +87,15 @@ async function assertWithinLimits(
   }
   if (audioByteCount + addedByteCount > MAX_AUDIO_BYTE_COUNT) {
     throw new ApiError('audio_too_large', `The audio exceeds ${MAX_AUDIO_BYTE_COUNT} bytes`);
+  }
+  if (
+    addedByteCount < SMALL_PART_BYTE_COUNT &&
+    (await database.$count(audioParts, eq(audioParts.noteId, note.id))) >= MAX_PART_COUNT
+  ) {
+    throw new ApiError(
+      'count_limit_exceeded',
+      `After ${MAX_PART_COUNT} parts, a part must have at least ${SMALL_PART_BYTE_COUNT} bytes`,
+    );
   }
 
   // The sum is read once per started mebibyte, not for each small part of a live recording.

@@ -1,4 +1,8 @@
-import { MAX_AUDIO_DURATION_SEC, MAX_NOTES_PER_USER } from '@sayline/contracts';
+import {
+  MAX_AUDIO_DURATION_SEC,
+  MAX_DELETED_NOTES_PER_USER,
+  MAX_NOTES_PER_USER,
+} from '@sayline/contracts';
 import { eq } from 'drizzle-orm';
 import { runTransaction, type Transaction } from '../database/database';
 import { deletedNotes, notes, type NoteRow } from '../database/schema/notes';
@@ -14,6 +18,16 @@ const USAGE_LIMIT_ERROR = {
   errorCode: 'usage_limit_exceeded',
   errorMessage: "durationSec exceeds this month's remaining minutes",
 } as const;
+
+async function assertNoteCounts(transaction: Transaction, ownerId: string): Promise<void> {
+  if ((await transaction.$count(notes, eq(notes.ownerId, ownerId))) > MAX_NOTES_PER_USER) {
+    throw new ApiError('count_limit_exceeded', `An account holds ${MAX_NOTES_PER_USER} notes`);
+  }
+  const deletedCount = await transaction.$count(deletedNotes, eq(deletedNotes.ownerId, ownerId));
+  if (deletedCount >= MAX_DELETED_NOTES_PER_USER) {
+    throw new ApiError('count_limit_exceeded', `This account has deleted ${deletedCount} notes`);
+  }
+}
 
 /** Returns the locked note, which may have existed before. */
 async function insertNoteOnce(
@@ -31,11 +45,8 @@ async function insertNoteOnce(
   if (tombstone) {
     throw tombstone.ownerId === ownerId ? createNoteDeletedError(id) : createNoteNotFoundError(id);
   }
-  if (
-    inserted &&
-    (await transaction.$count(notes, eq(notes.ownerId, ownerId))) > MAX_NOTES_PER_USER
-  ) {
-    throw new ApiError('count_limit_exceeded', `An account holds ${MAX_NOTES_PER_USER} notes`);
+  if (inserted) {
+    await assertNoteCounts(transaction, ownerId);
   }
   const note = inserted ?? (await lockNote(transaction, id));
   if (note.ownerId !== ownerId) {

@@ -1,4 +1,9 @@
-import { getCaseInsensitiveKey, MAX_TAGS_PER_NOTE, MAX_TAGS_PER_USER } from '@sayline/contracts';
+import {
+  getCaseInsensitiveKey,
+  MAX_DELETED_TAGS_PER_USER,
+  MAX_TAGS_PER_NOTE,
+  MAX_TAGS_PER_USER,
+} from '@sayline/contracts';
 import { and, eq } from 'drizzle-orm';
 import { lockUser } from '../accounts/users';
 import { runTransaction, type Transaction } from '../database/database';
@@ -14,6 +19,10 @@ async function insertTag(
   transaction: Transaction,
   { id, ownerId, name }: Omit<TagRow, 'nameKey'>,
 ): Promise<void> {
+  const deletedCount = await transaction.$count(removedTags, eq(removedTags.ownerId, ownerId));
+  if (deletedCount >= MAX_DELETED_TAGS_PER_USER) {
+    throw new ApiError('count_limit_exceeded', `This account has deleted ${deletedCount} tags`);
+  }
   const sameNameTag = await findTagByName(transaction, ownerId, name);
   if (sameNameTag) {
     await transaction.insert(removedTags).values({ id, ownerId, mergedIntoId: sameNameTag.id });

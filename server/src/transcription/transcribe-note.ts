@@ -1,8 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { AudioError } from '../audio/audio-error';
-import { withAudioFile } from '../audio/audio-parts';
 import { joinAudioJob } from '../audio/join-audio-job';
-import { measureDurationMs } from '../audio/measure-duration';
+import { measureUploadedFile } from '../audio/measure-uploaded-file';
 import { findAdtsDurationMs } from '../audio/adts-audio';
 import type { ServerContext } from '../context';
 import { runTransaction, type Transaction } from '../database/database';
@@ -66,7 +65,7 @@ async function measureAudio(context: ServerContext, note: NoteRow): Promise<numb
   try {
     return (
       (await findAdtsDurationMs(context.database, note.id)) ??
-      (await withAudioFile(context, note, measureDurationMs))
+      (await measureUploadedFile(context, note))
     );
   } catch (error) {
     if (error instanceof AudioError) {
