@@ -13,6 +13,7 @@ import {
 } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { KeyboardAvoider } from './KeyboardAvoider';
+import { useToastDismissal } from './ToastProvider';
 
 const HOST_NAME = 'overlays';
 
@@ -49,6 +50,8 @@ export function Overlay({ isOpen, onDismiss, children }: OverlayProps): ReactEle
   const id = useId();
   const setOpenIds = useContext(SetOpenIdsContext);
   const isTopmost = useContext(OpenIdsContext).at(-1) === id;
+  // Toasts are drawn above overlays, where an earlier one would cover the buttons.
+  useToastDismissal(isOpen);
 
   useEffect(() => {
     if (!isOpen) {

@@ -30,6 +30,7 @@ export interface Toast {
 type ShowToast = (toast: Toast) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
+const HideToastContext = createContext<(() => void) | null>(null);
 
 /** Shows one toast at a time: a new one replaces the current one. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
@@ -45,7 +46,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ToastContext.Provider value={setToast}>
-      {children}
+      <HideToastContext.Provider value={hideToast}>{children}</HideToastContext.Provider>
       <View style={[StyleSheet.absoluteFill, styles.passThrough]}>
         <KeyboardAvoider>
           {current.toast && <ToastView key={current.key} {...current.toast} onHide={hideToast} />}
@@ -104,6 +105,16 @@ export function useToast(): ShowToast {
     throw new Error('useToast was called outside ToastProvider');
   }
   return showToast;
+}
+
+/** Hides the current toast each time `isTriggered` becomes true. */
+export function useToastDismissal(isTriggered: boolean): void {
+  const hideToast = useContext(HideToastContext);
+  useEffect(() => {
+    if (isTriggered) {
+      hideToast?.();
+    }
+  }, [isTriggered, hideToast]);
 }
 
 const styles = StyleSheet.create({
