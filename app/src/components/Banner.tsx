@@ -50,27 +50,30 @@ export function Banner({
       )}
     >
       <Icon icon={icon} color={color} size={18} />
-      <Text
-        role={tone === 'danger' ? 'alert' : 'status'}
-        variant="caption"
-        color={color}
-        className="flex-1 px-2.5 py-2.5"
-      >
-        {title !== undefined && <Text weight="bold">{title} </Text>}
-        {message}
-      </Text>
-      {action && (
-        <Pressable
-          role="button"
-          aria-label={action.label}
-          onPress={() => action.onPress()}
-          className="min-h-11 min-w-11 max-w-[45%] justify-center pl-1 pr-3 active:opacity-60"
+      {/* An action that needs more than 30% of the width wraps below the message. */}
+      <View className="flex-1 flex-row flex-wrap items-center">
+        <Text
+          role={tone === 'danger' ? 'alert' : 'status'}
+          variant="caption"
+          color={color}
+          className="grow basis-[70%] p-2.5"
         >
-          <Text variant="caption" weight="bold" color={color} className="text-center underline">
-            {action.label}
-          </Text>
-        </Pressable>
-      )}
+          {title !== undefined && <Text weight="bold">{title} </Text>}
+          {message}
+        </Text>
+        {action && (
+          <Pressable
+            role="button"
+            aria-label={action.label}
+            onPress={() => action.onPress()}
+            className="-my-1.5 min-h-11 min-w-11 max-w-full justify-center px-2.5 active:opacity-60"
+          >
+            <Text variant="caption" weight="bold" color={color} className="underline">
+              {action.label}
+            </Text>
+          </Pressable>
+        )}
+      </View>
       {onDismiss && <IconButton icon={X} label={t('dismiss')} color={color} onPress={onDismiss} />}
     </View>
   );

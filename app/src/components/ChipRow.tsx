@@ -6,6 +6,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
   return (
     <ScrollView
       horizontal
+      tabIndex={0}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="shrink-0 grow-0"

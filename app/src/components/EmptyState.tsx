@@ -22,7 +22,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   return (
-    <View className="grow items-center justify-center px-8 py-6">
+    <View className="grow items-center justify-center px-8 py-4">
       {illustration}
       {icon && (
         <View className="h-16 w-16 items-center justify-center rounded-full bg-selection">

@@ -8,6 +8,7 @@ interface IconProps {
   icon: LucideIcon;
   color?: ColorName;
   size?: number;
+  strokeWidth?: number;
   isFilled?: boolean;
 }
 
@@ -16,12 +17,18 @@ export function Icon({
   icon: Glyph,
   color = 'foreground',
   size = 20,
+  strokeWidth = 2,
   isFilled = false,
 }: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
-      <Glyph color={colors[color]} fill={isFilled ? colors[color] : 'none'} size={size} />
+      <Glyph
+        color={colors[color]}
+        fill={isFilled ? colors[color] : 'none'}
+        size={size}
+        strokeWidth={strokeWidth}
+      />
     </View>
   );
 }

@@ -37,13 +37,23 @@ export function Row({
   isDestructive = false,
   isDisabled = false,
 }: RowProps): ReactElement {
+  // The description stays readable, because it says why the row is disabled.
+  const dimmedClassName = isDisabled ? 'opacity-40' : 'opacity-100';
   const content = (
     <>
       {leading}
-      {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'muted-foreground'} />}
+      {icon && (
+        <View className={dimmedClassName}>
+          <Icon icon={icon} color={isDestructive ? 'danger' : 'muted-foreground'} />
+        </View>
+      )}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
         <View className="max-w-full">
-          <Text variant="label" color={isDestructive ? 'danger' : 'foreground'}>
+          <Text
+            variant="label"
+            color={isDestructive ? 'danger' : 'foreground'}
+            className={dimmedClassName}
+          >
             {label}
           </Text>
           {description !== undefined && (
@@ -75,11 +85,7 @@ export function Row({
       aria-checked={isChecked}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={joinClassNames(
-        ROW_CLASS_NAME,
-        'active:bg-input-background',
-        isDisabled && 'opacity-40',
-      )}
+      className={joinClassNames(ROW_CLASS_NAME, 'active:bg-input-background')}
     >
       {content}
     </Pressable>

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { joinClassNames } from './class-names';
 import { Text } from './Text';
+
+/** Below this width, four tabs fit only with smaller labels. */
+const MIN_REGULAR_WIDTH = 360;
 
 interface SegmentedControlProps<Value extends string> {
   label: string;
@@ -21,6 +24,7 @@ export function SegmentedControl<Value extends string>({
   kind = 'radio',
 }: SegmentedControlProps<Value>): ReactElement {
   const isTabs = kind === 'tabs';
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   return (
     <View
       role={isTabs ? 'tablist' : 'radiogroup'}
@@ -53,7 +57,11 @@ export function SegmentedControl<Value extends string>({
                   isSelected ? 'bg-raised' : 'bg-transparent',
                 )}
               >
-                <Text weight="medium" color={isSelected ? 'foreground' : 'muted-foreground'}>
+                <Text
+                  variant={isTabs && isNarrow ? 'caption' : 'body'}
+                  weight="medium"
+                  color={isSelected ? 'foreground' : 'muted-foreground'}
+                >
                   {option.label}
                 </Text>
               </View>

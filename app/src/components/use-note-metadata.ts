@@ -1,9 +1,7 @@
 import { formatDuration } from '@sayline/contracts';
-import { useTranslation } from 'react-i18next';
 import type { LocalNote } from '../database/types';
 import { useFormatters } from '../i18n/use-formatters';
-
-const MAX_VISIBLE_TAG_COUNT = 2;
+import { useTagLabels } from './use-tag-labels';
 
 export interface NoteMetadataOptions {
   /** `time` suits a list that is grouped by day. */
@@ -22,15 +20,11 @@ export function useNoteMetadata(
   { createdAt, durationSec, tags }: LocalNote,
   { dateStyle = 'date', ownerName }: NoteMetadataOptions,
 ): NoteMetadata {
-  const { t } = useTranslation('notes');
+  const tagLabels = useTagLabels(tags);
   const { formatDate, formatTime } = useFormatters();
 
   const date = dateStyle === 'time' ? formatTime(createdAt) : formatDate(createdAt);
   const duration = durationSec > 0 && formatDuration(durationSec);
-  const tagLabels = tags.slice(0, MAX_VISIBLE_TAG_COUNT).map(tag => tag.name);
-  if (tags.length > MAX_VISIBLE_TAG_COUNT) {
-    tagLabels.push(t('card.moreTags', { count: tags.length - MAX_VISIBLE_TAG_COUNT }));
-  }
 
   return { summary: [ownerName, date, duration].filter(Boolean).join(' · '), tagLabels };
 }

@@ -18,7 +18,7 @@ import { useImportAudio } from '../import/hooks/use-import-audio';
 import { EmptyLibrary } from './components/EmptyLibrary';
 import { NoMatches } from './components/NoMatches';
 import { NoteList } from './components/NoteList';
-import { NoteMenu } from './components/NoteMenu';
+import { NoteRowMenu } from './components/NoteRowMenu';
 import { RecordButton } from './components/RecordButton';
 import { SyncNotices } from './components/SyncNotices';
 import { TagFilter } from './components/TagFilter';
@@ -42,15 +42,29 @@ export function NotesScreen(): ReactElement {
     !isLibraryEmpty && !hasNoMatches && !filter.isSearching && !isRecording && !isKeyboardVisible;
   useAnnouncement(hasNoMatches ? t('search.emptyTitle') : null);
 
+  // A filter would hide the new note, which then looks lost.
   function openRecorder(): void {
+    filter.clear();
     navigation.navigate('Recorder');
+  }
+
+  async function openImport(): Promise<void> {
+    if (await importAudio()) {
+      filter.clear();
+    }
   }
 
   function renderPlaceholder(): ReactElement {
     if (isLibraryEmpty) {
-      return <EmptyLibrary onRecord={openRecorder} onImport={importAudio} />;
+      return <EmptyLibrary onRecord={openRecorder} onImport={openImport} />;
     }
-    return hasNoMatches ? <NoMatches filter={filter} /> : <NoteListSkeleton />;
+    return hasNoMatches ? (
+      <NoMatches filter={filter} />
+    ) : (
+      <View className="px-4">
+        <NoteListSkeleton />
+      </View>
+    );
   }
 
   const importButton = (
@@ -60,7 +74,7 @@ export function NotesScreen(): ReactElement {
       variant="surface"
       size="small"
       isPill
-      onPress={importAudio}
+      onPress={openImport}
     />
   );
 
@@ -89,7 +103,7 @@ export function NotesScreen(): ReactElement {
         onDelete={requestDeletion}
       />
       {hasRecordButton && <RecordButton onPress={openRecorder} />}
-      <NoteMenu note={menuNote} onClose={() => setMenuNote(null)} onDelete={requestDeletion} />
+      <NoteRowMenu note={menuNote} onClose={() => setMenuNote(null)} onDelete={requestDeletion} />
       {deletionDialog}
     </Screen>
   );

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { TagLabel } from '../../../components/TagLabel';
-import { Text } from '../../../components/Text';
+import { useTagLabels } from '../../../components/use-tag-labels';
 import type { LocalTag } from '../../../database/types';
-
-const MAX_VISIBLE_TAG_COUNT = 2;
 
 interface TagSummaryProps {
   tags: readonly LocalTag[];
@@ -15,10 +13,7 @@ interface TagSummaryProps {
 /** The first tags on one line, and the number of the others. */
 export function TagSummary({ tags, onPress }: TagSummaryProps): ReactElement | null {
   const { t } = useTranslation('note');
-  const visibleTags = tags.slice(0, MAX_VISIBLE_TAG_COUNT);
-  const hiddenCount = tags.length - visibleTags.length;
-  const hiddenLabel = hiddenCount > 0 ? `+${hiddenCount}` : null;
-  const names = [...visibleTags.map(tag => tag.name), hiddenLabel].filter(Boolean).join(', ');
+  const labels = useTagLabels(tags);
 
   if (tags.length === 0) {
     return null;
@@ -26,18 +21,15 @@ export function TagSummary({ tags, onPress }: TagSummaryProps): ReactElement | n
   return (
     <Pressable
       role="button"
-      aria-label={t('tags.edit', { names })}
+      aria-label={t('tags.edit', { names: labels.join(', ') })}
       onPress={onPress}
       className="min-h-11 min-w-11 shrink flex-row items-center gap-1.5 active:opacity-60"
     >
-      {visibleTags.map(tag => (
-        <TagLabel key={tag.id} label={tag.name} />
+      {labels.map((label, index) => (
+        <View key={index} className={index === 0 ? 'shrink' : 'shrink-0'}>
+          <TagLabel label={label} />
+        </View>
       ))}
-      {hiddenLabel && (
-        <Text variant="caption" weight="medium" color="muted-foreground">
-          {hiddenLabel}
-        </Text>
-      )}
     </Pressable>
   );
 }

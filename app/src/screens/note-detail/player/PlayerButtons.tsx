@@ -59,7 +59,7 @@ export function SkipButton({
       onPress={() => skip(direction)}
       className="h-11 w-11 items-center justify-center active:opacity-60"
     >
-      <Icon icon={direction === 'back' ? RotateCcw : RotateCw} size={28} />
+      <Icon icon={direction === 'back' ? RotateCcw : RotateCw} size={30} strokeWidth={1.6} />
       <View className="absolute inset-0 items-center justify-center">
         {/* Part of the icon, so it keeps its size when text is scaled. */}
         <NativeText

@@ -13,6 +13,9 @@ import { usePlayFrom } from '../hooks/use-play-from';
 import { findIndexAt, type TimedRow } from '../transcript/blocks';
 import type { NoteSheetProps } from './NoteSheets';
 
+/** More bookmarks than this get a full-height sheet with a virtualized list. */
+const MAX_FITTED_COUNT = 8;
+
 interface BookmarksSheetProps extends NoteSheetProps {
   segments: readonly TimedRow[];
 }
@@ -38,7 +41,7 @@ export function BookmarksSheet({
     const time = formatTimestamp(bookmark.positionMs);
     const text = segments[findIndexAt(segments, bookmark.positionMs)]?.text ?? '';
     return (
-      <View className="flex-row items-center rounded-card bg-card pr-1">
+      <View key={bookmark.id} className="flex-row items-center rounded-card bg-card pr-1">
         <Pressable
           role="button"
           aria-label={`${t('bookmarks.playAt', { time })} ${text}`}
@@ -67,6 +70,13 @@ export function BookmarksSheet({
     );
   }
 
+  if (note.bookmarks.length <= MAX_FITTED_COUNT) {
+    return (
+      <Sheet isOpen={isOpen} onClose={onClose} title={t('bookmarks.title')}>
+        {note.bookmarks.map(item => renderBookmark({ item }))}
+      </Sheet>
+    );
+  }
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('bookmarks.title')} layout="full">
       <BottomSheetFlatList
@@ -78,4 +88,4 @@ export function BookmarksSheet({
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: 8, paddingHorizontal: 16, paddingBottom: 50 } });
+const styles = StyleSheet.create({ list: { gap: 12, paddingHorizontal: 16, paddingBottom: 50 } });

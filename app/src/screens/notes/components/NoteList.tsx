@@ -2,7 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useRefreshControl } from '../../../components/use-refresh-control';
 import type { LocalNote } from '../../../database/types';
@@ -76,7 +76,8 @@ export function NoteList({
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       ListHeaderComponent={header}
-      ListEmptyComponent={placeholder}
+      ListEmptyComponent={<View className="-mx-4 grow">{placeholder}</View>}
+      tabIndex={0}
       contentContainerStyle={items?.length ? styles.listContent : styles.placeholderContent}
     />
   );

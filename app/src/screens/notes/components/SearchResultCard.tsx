@@ -3,10 +3,11 @@ import { formatTimestamp, getTranscriptLanguage } from '@sayline/contracts';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { joinClassNames } from '../../../components/class-names';
 import { HighlightedText } from '../../../components/HighlightedText';
 import { NoteCardFooter } from '../../../components/NoteCardFooter';
 import { Text } from '../../../components/Text';
-import { getScriptStyle } from '../../../components/text-direction';
+import { getScriptStyle, isRightToLeft } from '../../../components/text-direction';
 import { TimeChip } from '../../../components/TimeChip';
 import { useNoteMetadata } from '../../../components/use-note-metadata';
 import type { SearchResult, SearchSnippet } from '../../../database/types';
@@ -71,7 +72,10 @@ export const SearchResultCard = memo(function SearchResultCardView({
           role="button"
           aria-label={getSnippetLabel(snippet)}
           onPress={() => openNote(snippet)}
-          className="min-h-11 flex-row gap-2.5 pb-2 active:opacity-60"
+          className={joinClassNames(
+            'min-h-11 gap-2.5 pb-2 active:opacity-60',
+            isRightToLeft(snippet.text) ? 'flex-row-reverse' : 'flex-row',
+          )}
         >
           <TimeChip positionMs={snippet.startMs} />
           <View className="flex-1">
