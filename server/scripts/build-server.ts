@@ -10,7 +10,7 @@ interface Manifest {
   dependencies: Record<string, string>;
 }
 
-/** Writes `src/api.js`, `src/worker.js`, the migrations and a manifest to `outputDirectory`. */
+/** Writes `src/api.js`, `src/worker.js`, the SQL files and a manifest to `outputDirectory`. */
 export async function buildServer(outputDirectory: string): Promise<void> {
   const manifest: Manifest = JSON.parse(
     await readFile(path.join(serverDirectory, 'package.json'), 'utf8'),
@@ -31,9 +31,11 @@ export async function buildServer(outputDirectory: string): Promise<void> {
     sourcemap: true,
     external: Object.keys(dependencies),
   });
-  await cp(path.join(serverDirectory, 'migrations'), path.join(outputDirectory, 'migrations'), {
-    recursive: true,
-  });
+  for (const entry of ['migrations', 'sql/after-restore.sql']) {
+    await cp(path.join(serverDirectory, entry), path.join(outputDirectory, entry), {
+      recursive: true,
+    });
+  }
   await writeFile(
     path.join(outputDirectory, 'package.json'),
     JSON.stringify(
