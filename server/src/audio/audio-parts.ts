@@ -4,6 +4,7 @@ import { pipeline } from 'node:stream/promises';
 import { and, desc, eq, gte, lte, sql } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import type { Queryable } from '../database/database';
+import { definePreparedQuery } from '../database/prepared-query';
 import type { NoteRow } from '../database/schema/notes';
 import { audioParts, type AudioPartRow } from '../database/schema/transcription';
 import { getNotePrefix } from '../notes/note-objects';
@@ -14,16 +15,20 @@ export function getPartsPrefix(noteId: string): string {
   return `${getNotePrefix(noteId)}parts/`;
 }
 
+const selectLastPart = definePreparedQuery('select_last_part', database =>
+  database
+    .select()
+    .from(audioParts)
+    .where(eq(audioParts.noteId, sql.placeholder('noteId')))
+    .orderBy(desc(audioParts.byteOffset))
+    .limit(1),
+);
+
 export async function findLastPart(
   database: Queryable,
   noteId: string,
 ): Promise<AudioPartRow | undefined> {
-  const [part] = await database
-    .select()
-    .from(audioParts)
-    .where(eq(audioParts.noteId, noteId))
-    .orderBy(desc(audioParts.byteOffset))
-    .limit(1);
+  const [part] = await selectLastPart(database, { noteId });
   return part;
 }
 

@@ -1,6 +1,7 @@
 import { PRODUCTS, type Plan, type ProductId } from '@sayline/contracts';
-import { and, desc, eq, gt } from 'drizzle-orm';
+import { and, desc, eq, gt, sql } from 'drizzle-orm';
 import type { Queryable } from '../database/database';
+import { definePreparedQuery } from '../database/prepared-query';
 import { purchases, type PurchaseRow } from '../database/schema/billing';
 import type { TeamRow } from '../database/schema/teams';
 import { findMembership, type Membership } from '../teams/membership';
@@ -18,13 +19,22 @@ function isTeamsPurchase(purchase: PurchaseRow): boolean {
   return PRODUCTS[purchase.productId].plan === 'teams';
 }
 
-/** The latest expiry comes first. */
-function listActivePurchases(database: Queryable, userId: string): Promise<PurchaseRow[]> {
-  return database
+const selectActivePurchases = definePreparedQuery('select_active_purchases', database =>
+  database
     .select()
     .from(purchases)
-    .where(and(eq(purchases.userId, userId), gt(purchases.expiresAt, new Date())))
-    .orderBy(desc(purchases.expiresAt));
+    .where(
+      and(
+        eq(purchases.userId, sql.placeholder('userId')),
+        gt(purchases.expiresAt, sql.placeholder('now')),
+      ),
+    )
+    .orderBy(desc(purchases.expiresAt)),
+);
+
+/** The latest expiry comes first. */
+function listActivePurchases(database: Queryable, userId: string): Promise<PurchaseRow[]> {
+  return selectActivePurchases(database, { userId, now: new Date() });
 }
 
 async function findTeamPurchase(

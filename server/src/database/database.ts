@@ -52,6 +52,15 @@ export function getSqlState(error: unknown): string | undefined {
   return cause instanceof pg.DatabaseError ? cause.code : undefined;
 }
 
+/** Keeps the prepared queries and column names of each connection between transactions. */
+const databasesByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
+
+function getClientDatabase(client: pg.PoolClient): NodePgDatabase {
+  const database = databasesByClient.get(client) ?? drizzle({ client, casing: 'snake_case' });
+  databasesByClient.set(client, database);
+  return database;
+}
+
 /**
  * Runs `work` in a transaction, again after a deadlock. `work` must not use `database`: waiting
  * for a second connection can exhaust the pool.
@@ -65,7 +74,7 @@ export async function runTransaction<Result>(
   for (let attempt = 1; ; attempt++) {
     const client = await database.$client.connect();
     try {
-      return await drizzle({ client, casing: 'snake_case' }).transaction(work);
+      return await getClientDatabase(client).transaction(work);
     } catch (error) {
       if (getSqlState(error) !== DEADLOCK_DETECTED || attempt === MAX_TRANSACTION_ATTEMPTS) {
         throw error;

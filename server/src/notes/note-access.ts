@@ -1,5 +1,6 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../database/database';
+import { definePreparedQuery } from '../database/prepared-query';
 import { deletedNotes, notes, type NoteRow } from '../database/schema/notes';
 import { teamSeats } from '../database/schema/teams';
 import { ApiError } from '../http/api-error';
@@ -20,20 +21,24 @@ export function createNoteDeletedError(noteId: string): ApiError {
 }
 
 /** The one definition of who reads a note: its owner, and the members of its team. */
-export function isReadableBy(userId: string): SQL {
+export function isReadableBy(userId: Placeholder): SQL {
   return sql`(${notes.ownerId} = ${userId} or ${notes.teamId} = (
     select ${teamSeats.teamId} from ${teamSeats} where ${teamSeats.userId} = ${userId}))`;
 }
+
+const selectReadableNote = definePreparedQuery('select_readable_note', database =>
+  database
+    .select()
+    .from(notes)
+    .where(and(eq(notes.id, sql.placeholder('noteId')), isReadableBy(sql.placeholder('userId')))),
+);
 
 /** A note that the user cannot read is reported like a missing one. */
 export async function authorizeNote(
   database: Queryable,
   { noteId, userId, access, isWrite }: NoteAccessRequest,
 ): Promise<NoteRow> {
-  const [note] = await database
-    .select()
-    .from(notes)
-    .where(and(eq(notes.id, noteId), isReadableBy(userId)));
+  const [note] = await selectReadableNote(database, { noteId, userId });
   if (!note) {
     const ownTombstone = and(eq(deletedNotes.id, noteId), eq(deletedNotes.ownerId, userId));
     const isLateWrite = isWrite && (await database.$count(deletedNotes, ownTombstone)) > 0;
@@ -45,16 +50,20 @@ export async function authorizeNote(
   return note;
 }
 
+const selectNoteForUpdate = definePreparedQuery('select_note_for_update', database =>
+  database
+    .select()
+    .from(notes)
+    .where(eq(notes.id, sql.placeholder('noteId')))
+    .for('no key update'),
+);
+
 /** Every transaction that changes a note or its contents starts with this lock. */
 export async function lockNoteIfExists(
   transaction: Transaction,
   noteId: string,
 ): Promise<NoteRow | undefined> {
-  const [note] = await transaction
-    .select()
-    .from(notes)
-    .where(eq(notes.id, noteId))
-    .for('no key update');
+  const [note] = await selectNoteForUpdate(transaction, { noteId });
   return note;
 }
 

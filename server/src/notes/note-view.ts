@@ -2,7 +2,7 @@ import type { Bookmark, Note, ShareLink } from '@sayline/contracts';
 import { and, eq, sql } from 'drizzle-orm';
 import type { ServerConfig } from '../config';
 import type { ServerContext } from '../context';
-import { isAnyOf } from '../database/database';
+import { definePreparedQuery } from '../database/prepared-query';
 import { users } from '../database/schema/accounts';
 import { bookmarks, notes } from '../database/schema/notes';
 import { shareLinks, type ShareLinkRow } from '../database/schema/share-links';
@@ -19,6 +19,26 @@ const NOTE_TAG_IDS = sql<string[]>`array(
   select ${noteTags.tagId} from ${noteTags}
   where ${noteTags.noteId} = ${notes.id} order by ${noteTags.tagId})`;
 
+const selectNoteViews = definePreparedQuery('select_note_views', database =>
+  database
+    .select({
+      note: notes,
+      ownerName: users.displayName,
+      link: shareLinks,
+      noteBookmarks: NOTE_BOOKMARKS,
+      tagIds: NOTE_TAG_IDS,
+    })
+    .from(notes)
+    .innerJoin(users, eq(users.id, notes.ownerId))
+    .leftJoin(shareLinks, eq(shareLinks.noteId, notes.id))
+    .where(
+      and(
+        sql`${notes.id} = any(${sql.placeholder('noteIds')})`,
+        isReadableBy(sql.placeholder('readerId')),
+      ),
+    ),
+);
+
 export function formatShareLink(config: ServerConfig, link: ShareLinkRow): ShareLink {
   const url = `${config.PUBLIC_BASE_URL}/s/${link.id}`;
   return { id: link.id, url, includeAudio: link.includeAudio };
@@ -30,18 +50,7 @@ export async function listNotesForReader(
   readerId: string,
   noteIds: string[],
 ): Promise<Note[]> {
-  const rows = await database
-    .select({
-      note: notes,
-      ownerName: users.displayName,
-      link: shareLinks,
-      noteBookmarks: NOTE_BOOKMARKS,
-      tagIds: NOTE_TAG_IDS,
-    })
-    .from(notes)
-    .innerJoin(users, eq(users.id, notes.ownerId))
-    .leftJoin(shareLinks, eq(shareLinks.noteId, notes.id))
-    .where(and(isAnyOf(notes.id, noteIds), isReadableBy(readerId)));
+  const rows = await selectNoteViews(database, { noteIds, readerId });
 
   // The response schema strips the columns that are not part of Note.
   return rows.map(({ note, ownerName, link, noteBookmarks, tagIds }) => {

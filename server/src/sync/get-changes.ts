@@ -1,5 +1,6 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import { getAccount } from '../accounts/get-account';
+import { definePreparedQuery } from '../database/prepared-query';
 import { syncChanges, type SyncChangeRow, type SyncEntityType } from '../database/schema/sync';
 import type { RouteHandler } from '../http/route-handler';
 import { loadChanges } from './load-changes';
@@ -15,6 +16,20 @@ const ENTITY_WEIGHTS: Record<SyncEntityType, number> = {
   translation: 50,
 };
 
+const selectChanges = definePreparedQuery('select_changes', database =>
+  database
+    .select()
+    .from(syncChanges)
+    .where(
+      and(
+        eq(syncChanges.userId, sql.placeholder('userId')),
+        gt(syncChanges.version, sql.placeholder('cursor')),
+      ),
+    )
+    .orderBy(syncChanges.version)
+    .limit(MAX_PAGE_WEIGHT + 1),
+);
+
 function selectPageRows(rows: SyncChangeRow[]): SyncChangeRow[] {
   let totalWeight = 0;
   return rows.filter(row => {
@@ -25,12 +40,7 @@ function selectPageRows(rows: SyncChangeRow[]): SyncChangeRow[] {
 
 export const getChanges: RouteHandler<'getChanges'> = async (context, { user, query }) => {
   const cursor = Number(query.cursor ?? 0);
-  const rows = await context.database
-    .select()
-    .from(syncChanges)
-    .where(and(eq(syncChanges.userId, user.id), gt(syncChanges.version, cursor)))
-    .orderBy(syncChanges.version)
-    .limit(MAX_PAGE_WEIGHT + 1);
+  const rows = await selectChanges(context.database, { userId: user.id, cursor });
   const pageRows = selectPageRows(rows);
   const changes = await loadChanges(context, user.id, pageRows);
   return {

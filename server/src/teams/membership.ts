@@ -1,5 +1,6 @@
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../database/database';
+import { definePreparedQuery } from '../database/prepared-query';
 import { teams, teamSeats, type TeamRow } from '../database/schema/teams';
 
 export interface Membership {
@@ -7,15 +8,19 @@ export interface Membership {
   seatId: string;
 }
 
+const selectMembership = definePreparedQuery('select_membership', database =>
+  database
+    .select({ team: teams, seatId: teamSeats.id })
+    .from(teamSeats)
+    .innerJoin(teams, eq(teams.id, teamSeats.teamId))
+    .where(eq(teamSeats.userId, sql.placeholder('userId'))),
+);
+
 export async function findMembership(
   database: Queryable,
   userId: string,
 ): Promise<Membership | undefined> {
-  const [membership] = await database
-    .select({ team: teams, seatId: teamSeats.id })
-    .from(teamSeats)
-    .innerJoin(teams, eq(teams.id, teamSeats.teamId))
-    .where(eq(teamSeats.userId, userId));
+  const [membership] = await selectMembership(database, { userId });
   return membership;
 }
 

@@ -1,7 +1,8 @@
 import type { ReceivedInvitation, Team } from '@sayline/contracts';
-import { desc, eq } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 import { isTeamActive } from '../billing/entitlement';
 import type { Queryable } from '../database/database';
+import { definePreparedQuery } from '../database/prepared-query';
 import { users } from '../database/schema/accounts';
 import { invitations, teams, teamSeats, type TeamRow } from '../database/schema/teams';
 
@@ -36,12 +37,8 @@ function listSentInvitations(database: Queryable, teamId: string): Promise<Team[
     .orderBy(invitations.createdAt);
 }
 
-/** An invitation to a team whose plan has expired is hidden until the plan is renewed. */
-export async function listReceivedInvitations(
-  database: Queryable,
-  email: string,
-): Promise<ReceivedInvitation[]> {
-  const rows = await database
+const selectReceivedInvitations = definePreparedQuery('select_received_invitations', database =>
+  database
     .select({
       id: invitations.id,
       team: teams,
@@ -51,8 +48,16 @@ export async function listReceivedInvitations(
     .from(invitations)
     .innerJoin(teams, eq(teams.id, invitations.teamId))
     .innerJoin(users, eq(users.id, teams.ownerId))
-    .where(eq(invitations.email, email))
-    .orderBy(invitations.createdAt);
+    .where(eq(invitations.email, sql.placeholder('email')))
+    .orderBy(invitations.createdAt),
+);
+
+/** An invitation to a team whose plan has expired is hidden until the plan is renewed. */
+export async function listReceivedInvitations(
+  database: Queryable,
+  email: string,
+): Promise<ReceivedInvitation[]> {
+  const rows = await selectReceivedInvitations(database, { email });
   const receivedInvitations: ReceivedInvitation[] = [];
   for (const { team, ...invitation } of rows) {
     if (await isTeamActive(database, team)) {

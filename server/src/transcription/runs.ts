@@ -7,6 +7,7 @@ import {
   type Queryable,
   type Transaction,
 } from '../database/database';
+import { definePreparedQuery } from '../database/prepared-query';
 import type { NoteRow } from '../database/schema/notes';
 import {
   transcriptionChunks,
@@ -54,11 +55,15 @@ export function hasRunFailed(run: RunRow): boolean {
   return run.errorCode !== null && run.errorCode !== 'usage_limit_exceeded';
 }
 
-export async function findRun(database: Queryable, noteId: string): Promise<RunRow | undefined> {
-  const [run] = await database
+const selectRun = definePreparedQuery('select_run', database =>
+  database
     .select()
     .from(transcriptionRuns)
-    .where(eq(transcriptionRuns.noteId, noteId));
+    .where(eq(transcriptionRuns.noteId, sql.placeholder('noteId'))),
+);
+
+export async function findRun(database: Queryable, noteId: string): Promise<RunRow | undefined> {
+  const [run] = await selectRun(database, { noteId });
   return run;
 }
 
@@ -101,21 +106,29 @@ export async function deleteRun(transaction: Transaction, run: RunRow): Promise<
   await enqueueJob(transaction, deleteRunObjectsJob, getRunKey(run));
 }
 
+const selectRecognizedChunks = definePreparedQuery('select_recognized_chunks', database => {
+  const { runId, index, words } = transcriptionChunks;
+  const isInRange = and(
+    eq(runId, sql.placeholder('runId')),
+    gte(index, sql.placeholder('startIndex')),
+  );
+  const endIndex = sql`coalesce(
+    (select min(${index}) from ${transcriptionChunks} where ${isInRange} and ${words} is null),
+    ${sql.placeholder('chunkCount')})`;
+  return database
+    .select()
+    .from(transcriptionChunks)
+    .where(and(isInRange, lt(index, endIndex)))
+    .orderBy(index);
+});
+
 /** The chunks from `startIndex` up to the first that has not been recognized. */
 export async function listRecognizedChunks(
   database: Queryable,
   run: RunRow,
   startIndex: number,
 ): Promise<RecognizedChunk[]> {
-  const { runId, index, words } = transcriptionChunks;
-  const isInRange = and(eq(runId, run.id), gte(index, startIndex));
-  const endIndex = sql`coalesce(
-    (select min(${index}) from ${transcriptionChunks} where ${isInRange} and ${words} is null),
-    ${run.scheduledChunkCount})`;
-  const chunks = await database
-    .select()
-    .from(transcriptionChunks)
-    .where(and(isInRange, lt(index, endIndex)))
-    .orderBy(index);
+  const range = { runId: run.id, startIndex, chunkCount: run.scheduledChunkCount };
+  const chunks = await selectRecognizedChunks(database, range);
   return chunks.map(chunk => ({ ...chunk, words: chunk.words ?? [] }));
 }
