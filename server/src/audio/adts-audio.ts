@@ -1,13 +1,12 @@
-import { buffer } from 'node:stream/consumers';
 import { getAdtsDurationMs, scanAdtsFrames } from '@sayline/contracts';
 import { and, desc, eq, gte, lte } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import type { Queryable } from '../database/database';
 import type { NoteRow } from '../database/schema/notes';
 import { audioParts, type AudioPartRow } from '../database/schema/transcription';
-import { ignoreAudioError } from './audio-error';
 import { findLastPart, readUploadedBytes } from './audio-parts';
-import { decodeAdtsClips, type AdtsClip } from './decode-audio';
+import { decodeAdtsClip } from './clip-batches';
+import { readBytes } from './read-bytes';
 
 /** An AAC frame overlaps the one before it, so decoding starts this much before the requested time. */
 const PREROLL_MS = 300;
@@ -31,7 +30,7 @@ export async function getAdtsPositionAfter(
   const partialFrameRange = { start: adtsByteCount, end: note.audioByteCount - 1 };
   const partialFrame =
     adtsByteCount < note.audioByteCount
-      ? await buffer(readUploadedBytes(context, note.id, partialFrameRange))
+      ? await readBytes(readUploadedBytes(context, note.id, partialFrameRange))
       : Buffer.alloc(0);
   const scan = scanAdtsFrames(Buffer.concat([partialFrame, bytes]));
   return scan.hasInvalidHeader
@@ -74,16 +73,7 @@ export async function decodeAdtsRanges(
       durationMs,
     };
   });
-  return decodeReadableClips(clips);
-}
-
-/** An undecodable clip gives no samples, so that it does not cost the transcript of the others. */
-async function decodeReadableClips(clips: AdtsClip[]): Promise<Int16Array[]> {
-  const results = await decodeAdtsClips(clips).catch(ignoreAudioError);
-  if (results || clips.length === 1) {
-    return results ?? [new Int16Array(0)];
-  }
-  return (await Promise.all(clips.map(clip => decodeReadableClips([clip])))).flat();
+  return Promise.all(clips.map(decodeAdtsClip));
 }
 
 /** Returns the frames of the parts that cover the time from `startMs` to `endMs`. */
@@ -98,7 +88,7 @@ async function readFrames(
     (await findPositionAfter(context.database, noteId, endMs)) ??
     (await findPositionBefore(context.database, noteId, endMs));
   const range = { start: first.adtsByteCount ?? 0, end: (last.adtsByteCount ?? 0) - 1 };
-  const bytes = await buffer(readUploadedBytes(context, noteId, range));
+  const bytes = await readBytes(readUploadedBytes(context, noteId, range));
 
   let positionMs = first.adtsDurationMs ?? 0;
   return scanAdtsFrames(bytes).frames.map(frame => {

@@ -98,7 +98,7 @@ async function* readWindows(
 }
 
 /** Decodes each clip to mono with a decoder of its own. One process serves all: it is slow to start. */
-export function decodeAdtsClips(clips: AdtsClip[]): Promise<Int16Array[]> {
+export function decodeAdtsClips(clips: readonly AdtsClip[]): Promise<Int16Array[]> {
   return withTemporaryDirectory(async directory => {
     const tasks = clips.map((clip, index) => ({
       ...clip,

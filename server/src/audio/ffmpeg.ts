@@ -1,8 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { constants, getPriority, setPriority } from 'node:os';
-import { buffer } from 'node:stream/consumers';
 import { AudioError } from './audio-error';
+import { readBytes } from './read-bytes';
 
 /** Without this list, a playlist under any name makes ffmpeg open other files. */
 const FORMAT_WHITELIST = 'mov,mp3,wav,aac,ogg,flac';
@@ -77,5 +77,5 @@ export async function* streamFfmpeg(command: FfmpegCommand): AsyncGenerator<Buff
 }
 
 export function runFfmpeg(command: FfmpegCommand): Promise<Buffer> {
-  return buffer(streamFfmpeg(command));
+  return readBytes(streamFfmpeg(command));
 }

@@ -1,6 +1,7 @@
 import { AUTO_LANGUAGE } from '@sayline/contracts';
 import { and, eq, gte, isNotNull, isNull, ne, type SQL } from 'drizzle-orm';
 import { convertBytesToSamples } from '../audio/pcm';
+import { readBytes } from '../audio/read-bytes';
 import type { ServerContext } from '../context';
 import type { Transaction } from '../database/database';
 import { users } from '../database/schema/accounts';
@@ -165,8 +166,7 @@ async function loadSamples(
   if (samplesKey === null) {
     return decodeAdtsChunk(context, noteId, index);
   }
-  const stream = await context.storage.readObject(samplesKey);
-  return convertBytesToSamples(Buffer.concat(await stream.toArray()));
+  return convertBytesToSamples(await readBytes(await context.storage.readObject(samplesKey)));
 }
 
 /**
