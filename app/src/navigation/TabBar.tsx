@@ -69,19 +69,17 @@ function TabButton({ name, isSelected, invitationCount, onPress }: TabButtonProp
       onPress={onPress}
       className="min-h-[52px] flex-1 items-center gap-0.5 pb-1 pt-2 active:opacity-60"
     >
-      <View>
-        <Icon icon={TABS[name].icon} color={color} size={24} />
-        {hasInvitations && (
-          <View className="absolute -top-1 left-4 min-w-[18px] items-center rounded-full bg-recording px-1">
-            <Text variant="tab" color="on-primary" weight="bold" className="py-0.5">
-              {invitationCount}
-            </Text>
-          </View>
-        )}
-      </View>
+      <Icon icon={TABS[name].icon} color={color} size={24} />
       <Text variant="tab" color={color} weight={isSelected ? 'semibold' : 'medium'}>
         {label}
       </Text>
+      {hasInvitations && (
+        <View className="absolute left-1/2 top-1 ml-1.5 min-w-[18px] items-center rounded-full bg-recording px-1">
+          <Text variant="tab" color="on-primary" weight="bold" className="py-0.5">
+            {invitationCount}
+          </Text>
+        </View>
+      )}
     </Pressable>
   );
 }

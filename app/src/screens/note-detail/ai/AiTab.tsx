@@ -21,14 +21,13 @@ import { useUnavailableReason } from './use-unavailable-reason';
 
 interface AiTabProps {
   note: LocalNote;
-  isOwner: boolean;
 }
 
-export function AiTab({ note, isOwner }: AiTabProps): ReactElement {
+export function AiTab({ note }: AiTabProps): ReactElement {
   const { t } = useTranslation('ai');
   const getErrorMessage = useErrorMessage();
   const answers = useAnswers(note.id);
-  const unavailableReason = useUnavailableReason(note, isOwner);
+  const unavailableReason = useUnavailableReason(note);
   const request = useOnlineAction('requestAnswer');
   const draft = useQuestionDraft(note.id);
   const onScroll = useHeaderCollapseHandler();
@@ -66,7 +65,7 @@ export function AiTab({ note, isOwner }: AiTabProps): ReactElement {
     if (answers.length === 0) {
       const state = unavailableReason ? (`unavailable.${unavailableReason}` as const) : 'empty';
       return (
-        <ScrollView contentContainerClassName="grow" keyboardDismissMode="on-drag">
+        <ScrollView tabIndex={0} contentContainerClassName="grow" keyboardDismissMode="on-drag">
           <EmptyState
             icon={isShortScreen ? undefined : Sparkles}
             title={t(`${state}.title`)}
@@ -89,7 +88,7 @@ export function AiTab({ note, isOwner }: AiTabProps): ReactElement {
           <AnswerItem
             answer={item}
             transcriptRevision={note.transcriptRevision}
-            isOwner={isOwner}
+            isOwner={note.isOwn}
             isRetryDisabled={isDisabled}
             onRetry={retryAnswer}
           />
@@ -100,7 +99,7 @@ export function AiTab({ note, isOwner }: AiTabProps): ReactElement {
 
   return (
     <View className="flex-1">
-      {isOwner && (
+      {note.isOwn && (
         <PresetChips answers={answers ?? []} isDisabled={isDisabled} onSelect={requestPreset} />
       )}
       <View className="flex-1 pt-1.5">{renderAnswers()}</View>
@@ -119,7 +118,7 @@ export function AiTab({ note, isOwner }: AiTabProps): ReactElement {
           className="mx-4 my-2"
         />
       )}
-      {isOwner && !isReasonBannerShown && (
+      {note.isOwn && !isReasonBannerShown && (
         <QuestionComposer
           text={draft.text}
           onChangeText={draft.setText}

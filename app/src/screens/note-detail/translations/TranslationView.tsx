@@ -8,8 +8,7 @@ import type { TranslationSummary } from '../../../database/types';
 import { useFormatters } from '../../../i18n/use-formatters';
 import { useCompletionAnnouncement } from '../ai/use-completion-announcement';
 import { TranslatedRows } from './TranslatedRows';
-import { TranslationFailure } from './TranslationFailure';
-import { TranslationProgress } from './TranslationProgress';
+import { TranslationStatus } from './TranslationStatus';
 
 interface TranslationViewProps {
   translation: TranslationSummary;
@@ -60,16 +59,8 @@ export function TranslationView({
     );
   }
   return (
-    <ScrollView contentContainerClassName="pb-4">
-      {translation.status === 'failed' ? (
-        <TranslationFailure errorCode={translation.errorCode} onRetry={onRetry} />
-      ) : (
-        <TranslationProgress
-          label={t('pending', { language })}
-          fraction={translation.progress}
-          hint={t('pendingHint')}
-        />
-      )}
+    <ScrollView tabIndex={0} contentContainerClassName="px-4 pb-4">
+      <TranslationStatus translation={translation} onRetry={onRetry} />
     </ScrollView>
   );
 }

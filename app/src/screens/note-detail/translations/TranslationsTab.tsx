@@ -23,21 +23,16 @@ const TARGET_LANGUAGE_CODES = LANGUAGES.map(language => language.code);
 
 interface TranslationsTabProps {
   note: LocalNote;
-  isOwner: boolean;
   /** The language to show first; by default, that of the newest translation. */
   initialLanguage?: string;
 }
 
-export function TranslationsTab({
-  note,
-  isOwner,
-  initialLanguage,
-}: TranslationsTabProps): ReactElement {
+export function TranslationsTab({ note, initialLanguage }: TranslationsTabProps): ReactElement {
   const { t } = useTranslation('translations');
   const getErrorMessage = useErrorMessage();
   const { formatLanguageName } = useFormatters();
   const translations = useTranslations(note.id);
-  const unavailableReason = useUnavailableReason(note, isOwner);
+  const unavailableReason = useUnavailableReason(note);
   const request = useOnlineAction('requestTranslation');
   const [selectedLanguage, setSelectedLanguage] = useState(initialLanguage);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -64,7 +59,7 @@ export function TranslationsTab({
     <View className="flex-1 gap-1.5">
       {selected && (
         <ChipRow>
-          {isOwner && (
+          {note.isOwn && (
             <Chip
               label={t('translate')}
               icon={Plus}
@@ -101,13 +96,13 @@ export function TranslationsTab({
           onRetry={canRequest ? () => requestTranslation(selected.targetLanguage) : undefined}
         />
       ) : (
-        <ScrollView contentContainerClassName="grow">
+        <ScrollView tabIndex={0} contentContainerClassName="grow">
           <EmptyState
             icon={Languages}
             title={t('empty.title')}
             message={unavailableReason ? t(`unavailable.${unavailableReason}`) : t('empty.message')}
           >
-            {isOwner && (
+            {note.isOwn && (
               <Button
                 label={t('translate')}
                 isDisabled={unavailableReason !== null}

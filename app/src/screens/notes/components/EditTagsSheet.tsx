@@ -53,12 +53,13 @@ export function EditTagsSheet({ isOpen, tags, onClose }: EditTagsSheetProps): Re
                 <View className="-mr-2 flex-row">
                   <IconButton
                     icon={Pencil}
+                    color="muted-foreground"
                     label={t('tags.renameLabel', { name: tag.name })}
                     onPress={() => setTagToRename(tag)}
                   />
                   <IconButton
                     icon={Trash}
-                    color="danger"
+                    color="muted-foreground"
                     label={t('tags.deleteLabel', { name: tag.name })}
                     onPress={() => setTagToDelete(tag)}
                   />

@@ -17,7 +17,7 @@ export function PurchaseConfirmation({ plan }: { plan: PaidPlan }): ReactElement
 
   return (
     <>
-      <ScrollView contentContainerClassName="grow">
+      <ScrollView tabIndex={0} contentContainerClassName="grow">
         <EmptyState
           icon={Check}
           title={title}

@@ -14,7 +14,7 @@ import { UsageSummary } from './UsageSummary';
 export function TeamSeatSummary({ user, team }: { user: User; team: Team }): ReactElement {
   const { t } = useTranslation('plans');
   return (
-    <ScrollView contentContainerClassName="grow pb-4">
+    <ScrollView tabIndex={0} contentContainerClassName="grow pb-4">
       <View className="gap-3 px-4">
         <Text role="heading" variant="screenTitle">
           {t('paidTitle')}

@@ -21,7 +21,7 @@ export function RecordingView(): ReactElement {
     <>
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerClassName={joinClassNames('grow', isCompact ? 'gap-2 pt-1' : 'gap-6 pt-6')}
+        contentContainerClassName={joinClassNames('grow', isCompact ? 'gap-2 pt-2' : 'gap-6 pt-6')}
       >
         <RecorderTimer />
         {!(isCompact && isNoticeVisible) && <LevelMeter height={isCompact ? 48 : 116} />}

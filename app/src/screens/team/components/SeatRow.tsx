@@ -24,16 +24,18 @@ export function SeatRow({
 }: SeatRowProps): ReactElement {
   const { t } = useTranslation('team');
   return (
-    <View className={`flex-row items-center py-2.5 pl-4 ${onOptionsPress ? 'pr-1' : 'pr-4'}`}>
+    <View
+      className={`min-h-16 flex-row items-center py-2.5 pl-4 ${onOptionsPress ? 'pr-1' : 'pr-4'}`}
+    >
       <Avatar {...avatar} />
       <View accessible className="flex-1 pl-3">
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text variant="label" numberOfLines={2} className="max-w-full">
+          <Text variant="label" numberOfLines={1} className="max-w-full">
             {label}
           </Text>
           {badge}
         </View>
-        <Text variant="caption" color="muted-foreground">
+        <Text variant="caption" color="muted-foreground" numberOfLines={1} ellipsizeMode="middle">
           {email}
         </Text>
       </View>
