@@ -78,9 +78,9 @@ export class Phone {
   }
 
   /** Presses Import and picks `file`, which ends on the Import screen. */
-  async pickFile(file: PickedFile): Promise<void> {
+  async pickFile(file: PickedFile, buttonName = 'Import'): Promise<void> {
     const fileChooser = this.page.waitForEvent('filechooser');
-    await this.pressButton('Import');
+    await this.pressButton(buttonName);
     await (await fileChooser).setFiles({ ...file, mimeType: 'application/octet-stream' });
   }
 

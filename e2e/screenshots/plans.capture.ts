@@ -1,0 +1,28 @@
+import { test } from './support/fixtures';
+import { t } from './support/variant';
+
+test('buying', async ({ phone, user }) => {
+  const purchaseLabel = t('plans:continueWith', { plan: 'Solo' });
+  await phone.signIn({ email: user.email, minutesUsedThisMonth: 29 });
+  await phone.openTab(t('tabs.settings'));
+  await phone.setScenario({ isOffline: true });
+  await phone.pressRow(user.email);
+  await phone.capture('Offline', t('plans:offline'));
+
+  await phone.setScenario({ isOffline: false, purchaseOutcome: 'failed' });
+  await phone.capture('Typical', t('plans:perPeriod.year'));
+
+  await phone.pressButton(purchaseLabel);
+  await phone.capture('Purchase failed', t('plans:notices.failed'));
+
+  await phone.setScenario({ purchaseOutcome: 'pending' });
+  await phone.pressButton(purchaseLabel);
+  await phone.capture('Purchase pending', t('plans:notices.pending'));
+
+  await phone.setScenario({ purchaseOutcome: 'purchased' });
+  await phone.capture('Purchased', t('plans:purchased.title', { plan: 'Solo' }));
+
+  await phone.pressButton(t('done'));
+  await phone.pressRow(user.email);
+  await phone.capture('Current plan', t('plans:paidTitle'));
+});
