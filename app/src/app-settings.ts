@@ -3,6 +3,8 @@ export interface AppSettings {
   apiBaseUrl: string;
   /** The OAuth client IDs. The server's GOOGLE_CLIENT_IDS must list both. */
   googleClientIds: { android: string; ios: string };
+  /** The pages that Plans and Settings link to. The stores require both. */
+  legalUrls: { terms: string; privacy: string };
   /** Null turns crash reports off. */
   sentryDsn: string | null;
 }
@@ -13,6 +15,10 @@ export const APP_SETTINGS: AppSettings = {
   googleClientIds: {
     android: 'android-client-id.apps.googleusercontent.com',
     ios: 'ios-client-id.apps.googleusercontent.com',
+  },
+  legalUrls: {
+    terms: 'https://sayline.example.com/terms',
+    privacy: 'https://sayline.example.com/privacy',
   },
   sentryDsn: null,
 };

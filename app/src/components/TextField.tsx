@@ -42,7 +42,7 @@ export function TextField({ label, error, maxCount, ...inputProps }: TextFieldPr
         className={joinClassNames(
           'rounded-input border bg-card px-3.5 py-3',
           error ? 'border-danger' : 'border-border',
-          inputProps.multiline && 'h-32',
+          inputProps.className,
         )}
       />
       {error ? <ErrorText message={error} /> : null}

@@ -1,5 +1,6 @@
+import { pressButton } from '@sayline/dev/testing/app/press-control';
 import { renderScreen } from '@sayline/dev/testing/app/render-screen';
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ApiError } from '../api/api-error';
 import { TextPromptSheet } from './TextPromptSheet';
 
@@ -17,10 +18,6 @@ async function renderPrompt(typedText, onSubmit = jest.fn(async () => {})) {
   ));
   fireEvent.changeText(await screen.findByLabelText('Name'), typedText);
   return { onClose, onSubmit };
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('submits the normalized text and closes', async () => {

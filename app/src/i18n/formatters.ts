@@ -8,8 +8,6 @@ export type DateInput = Date | string | number;
 export interface Formatters {
   /** "Jan 10", with the year when it is not the current one. */
   formatDate(date: DateInput): string;
-  /** "January 10, 2027" */
-  formatLongDate(date: DateInput): string;
   /** "Today", "Yesterday" or "Friday, January 8". */
   formatDay(date: DateInput): string;
   formatTime(date: DateInput): string;
@@ -45,7 +43,6 @@ export function createFormatters(i18n: I18n, locale: string): Formatters {
   return {
     formatDate,
     formatTime,
-    formatLongDate: createDateFormatter({ year: 'numeric', month: 'long', day: 'numeric' }),
     formatDateTime: date => `${formatDate(date)}, ${formatTime(date)}`,
     formatDay(date) {
       switch (differenceInCalendarDays(Date.now(), date)) {

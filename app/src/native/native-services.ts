@@ -1,5 +1,6 @@
 import 'react-native-get-random-values';
 import Clipboard from '@react-native-clipboard/clipboard';
+import { Linking } from 'react-native';
 import { trigger as triggerHapticFeedback } from 'react-native-haptic-feedback';
 import { getLocales } from 'react-native-localize';
 import { version } from '../../package.json';
@@ -35,9 +36,11 @@ export function createNativeServices(settings: AppSettings): AppServices {
     apiBaseUrl: settings.apiBaseUrl,
     appVersion: version,
     languageTags: getLocales().map(locale => locale.languageTag),
+    legalUrls: settings.legalUrls,
     audioFileSource: new NativeAudioFileSource(),
     audioPlayer: new NativeAudioPlayer(),
     audioRecorder: new NativeAudioRecorder(),
+    browser: { openUrl: url => Linking.openURL(url) },
     clipboard: { copyText: text => Clipboard.setString(text) },
     fileStore: new NativeFileStore(),
     haptics: { trigger: feedback => triggerHapticFeedback(HAPTIC_TYPES[feedback]) },

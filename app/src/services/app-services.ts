@@ -1,3 +1,4 @@
+import type { AppSettings } from '../app-settings';
 import type { AudioFileSource } from './audio-file-source';
 import type { AudioPlayer } from './audio-player';
 import type { AudioRecorder } from './audio-recorder';
@@ -10,6 +11,11 @@ import type { RecordingNotification } from './recording-notification';
 import type { SecureStore } from './secure-store';
 import type { ShareSheet } from './share-sheet';
 import type { SqlDriver } from './sql-driver';
+
+export interface Browser {
+  /** Rejects when no app can open `url`. */
+  openUrl(url: string): Promise<void>;
+}
 
 export interface Clipboard {
   copyText(text: string): void;
@@ -34,9 +40,11 @@ export interface AppServices {
   appVersion: string;
   /** The phone's preferred languages as BCP-47 tags, most preferred first. */
   languageTags: string[];
+  legalUrls: AppSettings['legalUrls'];
   audioFileSource: AudioFileSource;
   audioPlayer: AudioPlayer;
   audioRecorder: AudioRecorder;
+  browser: Browser;
   clipboard: Clipboard;
   crashReporter: CrashReporter;
   fileStore: FileStore;

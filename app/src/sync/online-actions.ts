@@ -20,8 +20,7 @@ export type OnlineActionName =
   | 'acceptInvitation'
   | 'declineInvitation'
   | 'removeMember'
-  | 'verifyPurchase'
-  | 'getAccount';
+  | 'verifyPurchase';
 
 type EntityResponse = RouteResponse<'setNoteTeam' | 'requestAnswer' | 'requestTranslation'>;
 

@@ -1,4 +1,5 @@
 import { version } from '@sayline/app/package.json';
+import { APP_SETTINGS } from '@sayline/app/src/app-settings';
 import type { AppServices } from '@sayline/app/src/services/app-services';
 import { FakePurchasesService } from '../fake-purchases-service';
 import { FakeHaptics, FakeKeepAwake, FakeRecordingNotification } from '../memory/simple-fakes';
@@ -30,9 +31,15 @@ export async function createBrowserServices({
     apiBaseUrl,
     appVersion: version,
     languageTags: [...navigator.languages],
+    legalUrls: APP_SETTINGS.legalUrls,
     audioFileSource: new BrowserAudioFileSource(fileStore),
     audioPlayer: new BrowserAudioPlayer(fileStore),
     audioRecorder: new BrowserAudioRecorder(fileStore, scenario),
+    browser: {
+      openUrl: async url => {
+        window.open(url, '_blank', 'noopener');
+      },
+    },
     clipboard: { copyText: text => navigator.clipboard.writeText(text) },
     crashReporter: { reportError: error => console.error(error) },
     fileStore,

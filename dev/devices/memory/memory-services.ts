@@ -8,6 +8,7 @@ import { FakeAudioRecorder } from './fake-audio-recorder';
 import { MemoryFileStore } from './memory-file-store';
 import { MemorySqlDriver } from './memory-sql-driver';
 import {
+  FakeBrowser,
   FakeClipboard,
   FakeCrashReporter,
   FakeHaptics,
@@ -24,6 +25,7 @@ export interface MemoryServices extends AppServices {
   audioFileSource: FakeAudioFileSource;
   audioPlayer: FakeAudioPlayer;
   audioRecorder: FakeAudioRecorder;
+  browser: FakeBrowser;
   clipboard: FakeClipboard;
   crashReporter: FakeCrashReporter;
   fileStore: MemoryFileStore;
@@ -47,9 +49,11 @@ export function createMemoryServices(overrides: Partial<MemoryServices> = {}): M
     apiBaseUrl: 'http://api.sayline.test',
     appVersion: '1.0.0',
     languageTags: ['en-US'],
+    legalUrls: { terms: 'https://sayline.test/terms', privacy: 'https://sayline.test/privacy' },
     audioFileSource: new FakeAudioFileSource(fileStore),
     audioPlayer: new FakeAudioPlayer(fileStore),
     audioRecorder: new FakeAudioRecorder(fileStore, scenario),
+    browser: new FakeBrowser(),
     clipboard: new FakeClipboard(),
     crashReporter: new FakeCrashReporter(),
     fileStore,

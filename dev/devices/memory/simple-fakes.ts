@@ -1,4 +1,5 @@
 import type {
+  Browser,
   Clipboard,
   CrashReporter,
   Haptics,
@@ -17,6 +18,14 @@ import { Emitter } from '@sayline/app/src/services/emitter';
 import type { ScenarioStore } from '../scenario';
 
 type HapticFeedback = Parameters<Haptics['trigger']>[0];
+
+export class FakeBrowser implements Browser {
+  readonly openedUrls: string[] = [];
+
+  async openUrl(url: string): Promise<void> {
+    this.openedUrls.push(url);
+  }
+}
 
 export class FakeClipboard implements Clipboard {
   text: string | null = null;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { RootStackParamList } from '@sayline/app/src/navigation/routes';
 import { NoteDetailScreen } from '@sayline/app/src/screens/note-detail/NoteDetailScreen';
 import type { Account, Note, SyncChange } from '@sayline/contracts';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { createMemoryServices } from '../../devices/memory/memory-services';
 import { buildAccount, buildNoteChanges, type SegmentInput } from './fixtures';
@@ -55,9 +55,4 @@ export async function renderNoteDetail({
     await screen.findByRole('button', { name: /Find in note|Next match/, disabled: false });
   }
   return rendered;
-}
-
-/** Waits for the control with this role and name, then presses it. */
-export async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
 }

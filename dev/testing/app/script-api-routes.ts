@@ -34,8 +34,9 @@ export function scriptApiRoutes(
     if (!name || !script) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     }
-    requests.push({ name, url: config.url, body: config.data && JSON.parse(config.data) });
-    const result = script();
+    const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
+    requests.push({ name, url: config.url, body });
+    const result = await script();
     const response =
       typeof result === 'string'
         ? { status: ERROR_STATUS_CODES[result], data: { code: result, message: 'Scripted' } }

@@ -2,6 +2,7 @@ import { MAX_AUDIO_BYTE_COUNT } from '@sayline/contracts';
 import { createMemoryServices } from '@sayline/dev/devices/memory/memory-services';
 import { createSilentAdts } from '@sayline/dev/devices/memory/silent-adts';
 import { createScenario } from '@sayline/dev/devices/scenario';
+import { pressButton } from '@sayline/dev/testing/app/press-control';
 import { renderApp } from '@sayline/dev/testing/app/render-app';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
@@ -10,8 +11,6 @@ const textFile = { name: 'notes.m4a', bytes: Buffer.from('Meeting notes') };
 
 const createOfflineServices = () =>
   createMemoryServices({ scenario: createScenario({ isOffline: true }) });
-const pressButton = async name =>
-  userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 
 async function pickFile(file) {
   const { services } = await renderApp({ services: createOfflineServices() });

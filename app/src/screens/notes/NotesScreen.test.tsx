@@ -1,3 +1,4 @@
+import { pressButton } from '@sayline/dev/testing/app/press-control';
 import { randomUUID } from 'node:crypto';
 import { createMemoryServices } from '@sayline/dev/devices/memory/memory-services';
 import { buildNoteChanges, TEST_USER_ID } from '@sayline/dev/testing/app/fixtures';
@@ -29,10 +30,6 @@ function renderOffline(changes) {
 const findCard = title => screen.findByRole('button', { name: new RegExp(`^${title}, `) });
 const queryCard = title => screen.queryByRole('button', { name: new RegExp(`^${title}, `) });
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function toggleTag(name) {
   fireEvent.press(await screen.findByRole('checkbox', { name }));
 }
@@ -49,6 +46,16 @@ describe('the list', () => {
     await pressButton('Record');
 
     expect(getCurrentRoute()?.name).toBe('Recorder');
+  });
+
+  test('Record clears the tag filter, which would hide the new note', async () => {
+    await renderOffline(LIBRARY);
+    await toggleTag('exam');
+    await waitFor(() => expect(queryCard('Roof')).toBeNull());
+
+    await pressButton('Record');
+
+    expect(await screen.findByText('Roof', { includeHiddenElements: true })).toBeTruthy();
   });
 
   test('notes are grouped under one heading for each day', async () => {
@@ -169,6 +176,17 @@ describe('the long-press menu', () => {
     await pressButton('Save');
 
     expect(await findCard('Roof repair')).toBeOnTheScreen();
+  });
+
+  test('Tags adds a tag without opening the note', async () => {
+    await chooseMenuAction('Roof', 'Tags');
+    await screen.findByLabelText('Tag name');
+
+    await toggleTag('exam');
+    await screen.findByRole('checkbox', { name: 'exam', checked: true });
+    await pressButton('Done');
+
+    expect(await findCard('Roof')).toHaveAccessibleName(/, exam, /);
   });
 
   test('cancelling a deletion keeps the note', async () => {

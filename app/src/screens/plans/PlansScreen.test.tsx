@@ -1,6 +1,7 @@
 import { createMemoryServices } from '@sayline/dev/devices/memory/memory-services';
 import { createScenario } from '@sayline/dev/devices/scenario';
 import { buildAccount, TEST_USER_ID } from '@sayline/dev/testing/app/fixtures';
+import { pressButton, pressControl } from '@sayline/dev/testing/app/press-control';
 import { renderScreen } from '@sayline/dev/testing/app/render-screen';
 import { scriptApiRoutes } from '@sayline/dev/testing/app/script-api-routes';
 import { buildTeamAccount, TEAM_MEMBER, TEAM_OWNER } from '@sayline/dev/testing/app/team-fixtures';
@@ -22,10 +23,6 @@ function createServices(scenario = {}) {
 async function renderPlans({ verifyPurchase = () => soloAccount, ...options } = {}) {
   const requests = scriptApiRoutes({ verifyPurchase });
   return { ...(await renderScreen(PlansScreen, { name: 'Plans', ...options })), requests };
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 describe('prices', () => {
@@ -179,4 +176,15 @@ describe('the current plan', () => {
 
     expect(await screen.findByText(/you leave Owner’s team/)).toBeOnTheScreen();
   });
+});
+
+it.each([
+  ['Terms of Use', 'https://sayline.test/terms'],
+  ['Privacy Policy', 'https://sayline.test/privacy'],
+])('opens the %s in the browser', async (name, url) => {
+  const { services } = await renderPlans();
+
+  await pressControl('link', name);
+
+  expect(services.browser.openedUrls).toEqual([url]);
 });

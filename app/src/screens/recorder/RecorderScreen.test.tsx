@@ -1,6 +1,7 @@
 import { createMemoryServices } from '@sayline/dev/devices/memory/memory-services';
 import { createScenario } from '@sayline/dev/devices/scenario';
 import { buildAccount } from '@sayline/dev/testing/app/fixtures';
+import { pressButton } from '@sayline/dev/testing/app/press-control';
 import { renderScreen } from '@sayline/dev/testing/app/render-screen';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
@@ -27,8 +28,6 @@ async function startRecording(options) {
   await screen.findByText('Recording');
   return context;
 }
-
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
 
 it("starts by itself with the account's default mode and language", async () => {
   const { services } = await startRecording({

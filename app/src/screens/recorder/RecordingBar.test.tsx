@@ -1,10 +1,9 @@
 import { createMemoryServices } from '@sayline/dev/devices/memory/memory-services';
 import { createScenario } from '@sayline/dev/devices/scenario';
 import { createRestartedServices } from '@sayline/dev/testing/app/open-test-recorder';
+import { pressButton } from '@sayline/dev/testing/app/press-control';
 import { renderApp } from '@sayline/dev/testing/app/render-app';
 import { act, screen, userEvent } from '@testing-library/react-native';
-
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
 
 async function startMinimizedRecording() {
   const services = createMemoryServices({ scenario: createScenario({ isOffline: true }) });

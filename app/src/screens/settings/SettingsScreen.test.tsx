@@ -1,6 +1,7 @@
 import { createMemoryServices } from '@sayline/dev/devices/memory/memory-services';
 import { buildAccount } from '@sayline/dev/testing/app/fixtures';
 import { importTestAudio, openTestAccount } from '@sayline/dev/testing/app/open-test-account';
+import { pressButton, pressControl } from '@sayline/dev/testing/app/press-control';
 import { renderScreen } from '@sayline/dev/testing/app/render-screen';
 import { scriptApiRoutes } from '@sayline/dev/testing/app/script-api-routes';
 import { buildTeamAccount, TEAM_OWNER } from '@sayline/dev/testing/app/team-fixtures';
@@ -10,10 +11,6 @@ import { SettingsScreen } from './SettingsScreen';
 async function renderSettings({ scripts = {}, ...options } = {}) {
   scriptApiRoutes(scripts);
   return renderScreen(SettingsScreen, options);
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 it('shows the plan with the minutes used, and leads to Plans', async () => {
@@ -124,4 +121,15 @@ describe('deleting the account', () => {
 
     expect(await screen.findByRole('alert')).toBeOnTheScreen();
   });
+});
+
+it.each([
+  ['Terms of Use', 'https://sayline.test/terms'],
+  ['Privacy Policy', 'https://sayline.test/privacy'],
+])('opens the %s in the browser', async (name, url) => {
+  const { services } = await renderSettings();
+
+  await pressControl('link', name);
+
+  expect(services.browser.openedUrls).toEqual([url]);
 });

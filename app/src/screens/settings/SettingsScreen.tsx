@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { LegalLinks } from '../../components/LegalLinks';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
@@ -25,9 +26,10 @@ export function SettingsScreen(): ReactElement {
         <RecordingSection />
         <PhoneSection />
         <SessionSection />
-        <Text variant="caption" color="muted-foreground" className="py-4 text-center">
+        <Text variant="caption" color="muted-foreground" className="pt-4 text-center">
           {t('version', { version: appVersion })}
         </Text>
+        <LegalLinks />
       </ScrollView>
     </Screen>
   );

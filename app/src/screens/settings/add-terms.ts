@@ -5,8 +5,8 @@ import {
   vocabularyTermSchema,
 } from '@sayline/contracts';
 
-// Latin, Arabic and CJK commas, semicolons and line breaks.
-const TERM_SEPARATOR = /[,;\n،，、；]/;
+// Latin, Arabic and CJK commas, semicolons, tabs and line breaks.
+const TERM_SEPARATOR = /[,;\t\n\r\u2028،，、；]/;
 
 export type AddTermsError = 'tooLong' | 'tooMany' | 'duplicate';
 

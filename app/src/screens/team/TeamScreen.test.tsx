@@ -1,3 +1,4 @@
+import { pressButton } from '@sayline/dev/testing/app/press-control';
 import { randomUUID } from 'node:crypto';
 import { buildAccount, buildNoteChanges } from '@sayline/dev/testing/app/fixtures';
 import { renderScreen } from '@sayline/dev/testing/app/render-screen';
@@ -8,7 +9,7 @@ import {
   TEAM_MEMBER,
   TEAM_OWNER,
 } from '@sayline/dev/testing/app/team-fixtures';
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { TeamScreen } from './TeamScreen';
 
 const invitation = { id: randomUUID(), email: 'invitee@example.com' };
@@ -24,10 +25,6 @@ async function renderTeam(account, scripts = {}, changes = []) {
   const rendered = await renderScreen(TeamScreen, { account, changes });
   await screen.findByRole('heading', { name: 'Team' });
   return { ...rendered, requests };
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 async function submitInvitation(text) {
@@ -67,12 +64,16 @@ describe('without a team', () => {
 });
 
 describe('as the owner', () => {
-  it('invites the normalized address', async () => {
+  it.each([
+    ' Invitee@Example.com ',
+    'Invitee <invitee@example.com>\n',
+    'mailto:invitee@example.com',
+  ])('invites the address in %j', async text => {
     const { requests } = await renderTeam(buildTeamAccount(TEAM_OWNER), {
       inviteMember: () => buildTeamAccount(TEAM_OWNER, { invitations: [invitation] }),
     });
 
-    await submitInvitation(' Invitee@Example.com ');
+    await submitInvitation(text);
 
     expect(await screen.findByRole('heading', { name: 'Invitation waiting' })).toBeOnTheScreen();
     expect(requests).toMatchObject([{ body: { email: 'invitee@example.com' } }]);

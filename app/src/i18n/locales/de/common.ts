@@ -37,6 +37,11 @@ export const commonMessages: typeof englishMessages = {
     seconds_one: '{{count}} Sekunde',
     seconds_other: '{{count}} Sekunden',
   },
+  legal: {
+    terms: 'Nutzungsbedingungen',
+    privacy: 'Datenschutz',
+    openFailed: 'Die Seite hat sich nicht geöffnet. Versuche es noch einmal.',
+  },
   textPrompt: {
     empty: 'Dieses Feld darf nicht leer sein.',
     tooLong: 'Verwende höchstens {{count, number}} Zeichen.',

@@ -62,6 +62,13 @@ export const noteMessages: typeof englishMessages = {
     charged_one: 'Das verbraucht etwa {{count, number}} Minute deines Tarifs.',
     charged_other: 'Das verbraucht etwa {{count, number}} Minuten deines Tarifs.',
   },
+  finishRecording: {
+    action: 'Vorhandenes Audio verwenden',
+    title: 'Ohne das andere Handy abschließen?',
+    message:
+      'Wähle das, wenn das Handy verloren oder kaputt ist. Das bisher angekommene Audio wird zu dieser Notiz. Meldet sich das Handy mit mehr zurück, wird seine ganze Aufnahme als neue Notiz gespeichert.',
+    confirm: 'Notiz abschließen',
+  },
   transcript: {
     follow: 'Wiedergabe folgen',
     playHint: 'Spielt ab hier ab',
@@ -145,6 +152,8 @@ export const noteMessages: typeof englishMessages = {
       title: 'Nicht genug Minuten übrig',
       message:
         'Deine Aufnahme ist sicher. Sie wird transkribiert, sobald du den Tarif wechselst oder am {{date}} neue Minuten bekommst.',
+      needsUpgrade:
+        'Deine Aufnahme ist sicher. Sie ist länger als die {{minutes, number}} Monatsminuten deines Tarifs und wird transkribiert, sobald du den Tarif wechselst.',
     },
     failed: {
       title: 'Transkription fehlgeschlagen',

@@ -70,8 +70,7 @@ export const notesMessages: typeof englishMessages = {
   },
   menu: {
     rename: 'Umbenennen',
-    renameTitle: 'Notiz umbenennen',
-    titleLabel: 'Titel',
+    tags: 'Tags',
     retry: 'Transkription wiederholen',
   },
   deletion: {

@@ -35,6 +35,11 @@ export const commonMessages = {
     seconds_one: '{{count}} second',
     seconds_other: '{{count}} seconds',
   },
+  legal: {
+    terms: 'Terms of Use',
+    privacy: 'Privacy Policy',
+    openFailed: 'The page didn’t open. Try again.',
+  },
   textPrompt: {
     empty: 'This can’t be empty.',
     tooLong: 'Use at most {{count, number}} characters.',

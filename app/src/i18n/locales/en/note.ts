@@ -60,6 +60,13 @@ export const noteMessages = {
     charged_one: 'It uses about {{count, number}} minute of your plan.',
     charged_other: 'It uses about {{count, number}} minutes of your plan.',
   },
+  finishRecording: {
+    action: 'Use what has arrived',
+    title: 'Finish without the other phone?',
+    message:
+      'Do this if that phone is lost or broken. The audio that has arrived becomes this note. If the phone comes back with more, its whole recording is saved as a new note.',
+    confirm: 'Finish note',
+  },
   transcript: {
     follow: 'Follow playback',
     playHint: 'Plays from here',
@@ -136,6 +143,8 @@ export const noteMessages = {
       title: 'Not enough minutes left',
       message:
         'Your recording is safe. It’s transcribed as soon as you upgrade, or when your minutes reset on {{date}}.',
+      needsUpgrade:
+        'Your recording is safe. It’s longer than your plan’s {{minutes, number}} minutes a month, so it’s transcribed as soon as you upgrade.',
     },
     failed: { title: 'Transcription failed', recordingIsSafe: 'Your recording is safe.' },
     retranscribing: {

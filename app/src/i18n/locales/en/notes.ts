@@ -67,8 +67,7 @@ export const notesMessages = {
   },
   menu: {
     rename: 'Rename',
-    renameTitle: 'Rename note',
-    titleLabel: 'Title',
+    tags: 'Tags',
     retry: 'Retry transcription',
   },
   deletion: {

@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
+import { formatDuration } from '@sayline/contracts';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
-import Globe from 'lucide-react-native/icons/globe';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useAudioInputs } from '../../../audio/AudioProvider';
 import { getImportTitle } from '../../../audio/import/import-title';
 import type { PendingImport } from '../../../audio/import/importer';
+import type { StagedFile } from '../../../audio/import/staged-file';
 import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { LanguagePickerSheet } from '../../../components/LanguagePickerSheet';
 import { OfflineBanner } from '../../../components/OfflineBanner';
-import { Row } from '../../../components/Row';
 import { RowGroup } from '../../../components/RowGroup';
+import { SpokenLanguageRow } from '../../../components/SpokenLanguageRow';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../i18n/use-formatters';
 import type { RootStackNavigation } from '../../../navigation/routes';
@@ -25,14 +25,18 @@ interface ImportFormProps {
 
 export function ImportForm({ pendingImport }: ImportFormProps): ReactElement {
   const { t } = useTranslation('import');
-  const { formatByteCount, formatLanguageName } = useFormatters();
+  const { formatByteCount } = useFormatters();
   const navigation = useNavigation<RootStackNavigation>();
   const { importer } = useAudioInputs();
-  const { user, transcriptionLanguages } = useAccount();
+  const { user } = useAccount();
   const [language, setLanguage] = useState(user.defaultLanguage);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
   const title = getImportTitle(pendingImport.source.name) ?? t('defaultTitle');
+
+  function describeFile({ format, durationSec, byteCount }: StagedFile): string {
+    const duration = durationSec > 0 && formatDuration(durationSec);
+    return [format.toUpperCase(), duration, formatByteCount(byteCount)].filter(Boolean).join(' · ');
+  }
 
   async function createNote(): Promise<void> {
     if (pendingImport.status !== 'staged') {
@@ -55,21 +59,13 @@ export function ImportForm({ pendingImport }: ImportFormProps): ReactElement {
           <View className="flex-1 gap-0.5">
             <Text variant="headline">{title}</Text>
             <Text role="status" variant="caption" color="muted-foreground">
-              {pendingImport.status === 'staged'
-                ? `${pendingImport.file.format.toUpperCase()} · ${formatByteCount(pendingImport.file.byteCount)}`
-                : t('copying')}
+              {pendingImport.status === 'staged' ? describeFile(pendingImport.file) : t('copying')}
             </Text>
           </View>
         </Card>
         <View className="gap-2">
           <RowGroup>
-            <Row
-              icon={Globe}
-              label={t('language')}
-              value={formatLanguageName(language)}
-              hasChevron
-              onPress={() => setIsPickerOpen(true)}
-            />
+            <SpokenLanguageRow label={t('language')} value={language} onChange={setLanguage} />
           </RowGroup>
           <Text variant="caption" color="muted-foreground" className="px-4">
             {t('languageHint')}
@@ -81,15 +77,6 @@ export function ImportForm({ pendingImport }: ImportFormProps): ReactElement {
         isLoading={pendingImport.status === 'copying' || isSaving}
         onPress={createNote}
         className="mx-4 mb-4"
-      />
-      <LanguagePickerSheet
-        isOpen={isPickerOpen}
-        onClose={() => setIsPickerOpen(false)}
-        title={t('language')}
-        languageCodes={transcriptionLanguages}
-        value={language}
-        hasAuto
-        onSelect={setLanguage}
       />
     </>
   );

@@ -4,9 +4,9 @@ import { useNetworkState } from '../../../session/use-session';
 export type UnavailableReason = 'read_only' | 'transcript_pending' | 'transcript_empty' | 'offline';
 
 /** Why no answer or translation can be requested for `note` now, or null when one can. */
-export function useUnavailableReason(note: LocalNote, isOwner: boolean): UnavailableReason | null {
+export function useUnavailableReason(note: LocalNote): UnavailableReason | null {
   const { isOnline } = useNetworkState();
-  if (!isOwner) {
+  if (!note.isOwn) {
     return 'read_only';
   }
   if (note.status !== 'done') {

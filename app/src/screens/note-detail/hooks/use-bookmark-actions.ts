@@ -1,7 +1,7 @@
 import type { Bookmark } from '@sayline/contracts';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../components/ToastProvider';
-import { useErrorMessage } from '../../../i18n/use-error-message';
+import { useErrorToast } from '../../../components/use-error-toast';
 import { useServices } from '../../../services/ServicesProvider';
 import { useActions } from '../../../session/use-session';
 
@@ -16,7 +16,7 @@ export function useBookmarkActions(noteId: string): BookmarkActions {
   const actions = useActions();
   const { haptics } = useServices();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
 
   async function reportResult(change: Promise<unknown>, message: string): Promise<void> {
     try {
@@ -24,7 +24,7 @@ export function useBookmarkActions(noteId: string): BookmarkActions {
       haptics.trigger('selection');
       showToast({ message });
     } catch (error) {
-      showToast({ message: getErrorMessage(error) });
+      showErrorToast(error);
     }
   }
 

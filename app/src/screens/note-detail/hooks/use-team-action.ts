@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useOnlineAction } from '../../../api/use-online-action';
 import type { SheetAction } from '../../../components/ActionSheet';
 import { useToast } from '../../../components/ToastProvider';
+import { useErrorToast } from '../../../components/use-error-toast';
 import type { LocalNote } from '../../../database/types';
-import { useErrorMessage } from '../../../i18n/use-error-message';
 import { useAccount, useNetworkState } from '../../../session/use-session';
 
 /** The menu entry that moves the note into the team space or out of it. */
@@ -17,7 +17,7 @@ export function useTeamAction(note: LocalNote): SheetAction {
   const { isOnline } = useNetworkState();
   const setNoteTeam = useOnlineAction('setNoteTeam');
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const isInTeam = note.teamId !== null;
 
   async function moveNote(): Promise<void> {
@@ -25,7 +25,7 @@ export function useTeamAction(note: LocalNote): SheetAction {
       await setNoteTeam.mutateAsync({ params: { noteId: note.id }, body: { isInTeam: !isInTeam } });
       showToast({ message: t(isInTeam ? 'team.movedOut' : 'team.movedIn') });
     } catch (error) {
-      showToast({ message: getErrorMessage(error) });
+      showErrorToast(error);
     }
   }
 
@@ -38,7 +38,7 @@ export function useTeamAction(note: LocalNote): SheetAction {
     return {
       ...action,
       description: t('team.needsPlan'),
-      onPress: () => navigation.navigate('Plans'),
+      onPress: () => navigation.navigate('Plans', { plan: 'teams' }),
     };
   }
   if (!isOnline || !note.isOnServer) {

@@ -1,4 +1,5 @@
-import { pressControl, renderNoteDetail } from '@sayline/dev/testing/app/render-note-detail';
+import { pressControl } from '@sayline/dev/testing/app/press-control';
+import { renderNoteDetail } from '@sayline/dev/testing/app/render-note-detail';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { Dimensions } from 'react-native';

@@ -3,10 +3,12 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsRecording } from '../../../audio/use-recorder';
 import { IconButton } from '../../../components/IconButton';
 import { useBottomInset } from '../../../components/use-keyboard';
 import type { LocalNote } from '../../../database/types';
 import { useIsShortScreen } from '../../../components/use-is-short-screen';
+import { RecordingBar } from '../../recorder/RecordingBar';
 import { PlaybackNotice } from './PlaybackNotice';
 import { BookmarkButton, PlayButton, SkipButton, SpeedButton } from './PlayerButtons';
 import { Scrubber } from './Scrubber';
@@ -24,6 +26,20 @@ export function PlayerBar({ note, isCompact }: PlayerBarProps): ReactElement {
   const isShortScreen = useIsShortScreen();
   const [isExpanded, setIsExpanded] = useState(false);
   const paddingBottom = Math.max(useBottomInset(), MIN_BOTTOM_PADDING);
+
+  const isRecording = useIsRecording();
+
+  // Nothing can play during a recording, and the user needs to see that it goes on.
+  if (isRecording) {
+    return (
+      <View className="bg-card" style={{ paddingBottom }}>
+        <View className="px-3">
+          <PlaybackNotice noteId={note.id} />
+        </View>
+        <RecordingBar />
+      </View>
+    );
+  }
 
   const sizeButton = isShortScreen && !isCompact && (
     <IconButton

@@ -1,6 +1,7 @@
+import { pressControl } from '@sayline/dev/testing/app/press-control';
 import { randomUUID } from 'node:crypto';
 import { buildTranslation } from '@sayline/dev/testing/app/fixtures';
-import { pressControl, renderNoteDetail } from '@sayline/dev/testing/app/render-note-detail';
+import { renderNoteDetail } from '@sayline/dev/testing/app/render-note-detail';
 import { screen, waitFor } from '@testing-library/react-native';
 
 async function openExportSheet(options) {

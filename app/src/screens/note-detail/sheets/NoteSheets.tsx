@@ -1,9 +1,6 @@
-import { MAX_TITLE_LENGTH } from '@sayline/contracts';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { TextPromptSheet } from '../../../components/TextPromptSheet';
+import { RenameNoteSheet } from '../../../components/RenameNoteSheet';
 import type { LocalNote } from '../../../database/types';
-import { useActions } from '../../../session/use-session';
 import type { TimedRow } from '../transcript/blocks';
 import { BookmarksSheet } from './BookmarksSheet';
 import { ExportSheet } from './ExportSheet';
@@ -30,9 +27,6 @@ interface NoteSheetsProps {
 
 /** Shows at most one of the note's sheets. */
 export function NoteSheets({ note, segments, openSheet, onChange }: NoteSheetsProps): ReactElement {
-  const { t } = useTranslation('note');
-  const actions = useActions();
-
   function getSheetProps(name: NoteSheetName): NoteSheetProps {
     return { note, isOpen: openSheet === name, onClose: () => onChange(null) };
   }
@@ -45,16 +39,7 @@ export function NoteSheets({ note, segments, openSheet, onChange }: NoteSheetsPr
       <TagSheet {...getSheetProps('tags')} />
       <BookmarksSheet {...getSheetProps('bookmarks')} segments={segments} />
       <RetranscribeSheet {...getSheetProps('retranscribe')} />
-      <TextPromptSheet
-        isOpen={openSheet === 'title'}
-        onClose={() => onChange(null)}
-        title={t('rename.title')}
-        label={t('rename.label')}
-        initialValue={note.title}
-        maxCount={MAX_TITLE_LENGTH}
-        inputProps={{ selectTextOnFocus: true }}
-        onSubmit={title => actions.updateNote(note.id, { title })}
-      />
+      <RenameNoteSheet {...getSheetProps('title')} />
     </>
   );
 }

@@ -89,7 +89,7 @@ export function SegmentSheets({
         label={t('correction.label', { time })}
         initialValue={row.text}
         maxCount={MAX_SEGMENT_TEXT_LENGTH}
-        inputProps={{ multiline: true, language: getTranscriptLanguage(note) }}
+        inputProps={{ multiline: true, className: 'h-32', language: getTranscriptLanguage(note) }}
         onSubmit={saveCorrection}
       />
     </>

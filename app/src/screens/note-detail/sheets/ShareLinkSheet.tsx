@@ -18,6 +18,7 @@ import { Sheet } from '../../../components/Sheet';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/ToastProvider';
+import { useErrorToast } from '../../../components/use-error-toast';
 import { useErrorMessage } from '../../../i18n/use-error-message';
 import { useServices } from '../../../services/ServicesProvider';
 import { useNetworkState } from '../../../session/use-session';
@@ -112,6 +113,7 @@ function LinkCard({ link }: { link: ShareLink }): ReactElement {
   const { t } = useTranslation(['share', 'common']);
   const { shareSheet } = useServices();
   const copyText = useCopyText();
+  const showErrorToast = useErrorToast();
 
   return (
     <View className="flex-row items-center gap-1 rounded-card bg-card py-2 pl-4 pr-2">
@@ -121,7 +123,7 @@ function LinkCard({ link }: { link: ShareLink }): ReactElement {
       <IconButton
         icon={Share}
         label={t('send')}
-        onPress={() => shareSheet.shareMessage(link.url)}
+        onPress={() => shareSheet.shareMessage(link.url).catch(showErrorToast)}
       />
       <Button
         label={t('copy', { ns: 'common' })}

@@ -1,4 +1,5 @@
-import { pressControl, renderNoteDetail } from '@sayline/dev/testing/app/render-note-detail';
+import { pressControl } from '@sayline/dev/testing/app/press-control';
+import { renderNoteDetail } from '@sayline/dev/testing/app/render-note-detail';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 async function findInNote(query) {

@@ -13,6 +13,8 @@ export interface NoteFilter {
   setQuery(query: string): void;
   toggleTag(tagId: string): void;
   clearTags(): void;
+  /** Clears the query and the tags. */
+  clear(): void;
 }
 
 export function useNoteFilter(): NoteFilter {
@@ -39,5 +41,9 @@ export function useNoteFilter(): NoteFilter {
         tagIds.includes(tagId) ? tagIds.filter(id => id !== tagId) : [...tagIds, tagId],
       ),
     clearTags: () => setChosenTagIds([]),
+    clear: () => {
+      setQuery('');
+      setChosenTagIds([]);
+    },
   };
 }

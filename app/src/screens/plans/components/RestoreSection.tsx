@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { LegalLinks } from '../../../components/LegalLinks';
 import { Text } from '../../../components/Text';
 import { useNetworkState } from '../../../session/use-session';
 import type { PurchaseFlow } from '../hooks/use-purchase-flow';
@@ -12,7 +13,7 @@ interface RestoreSectionProps {
   flow: PurchaseFlow;
 }
 
-/** The Restore button and the renewal terms. */
+/** The Restore button, the renewal terms and the legal links. */
 export function RestoreSection({ period, flow }: RestoreSectionProps): ReactElement {
   const { t } = useTranslation('plans');
   const { isOnline } = useNetworkState();
@@ -29,6 +30,7 @@ export function RestoreSection({ period, flow }: RestoreSectionProps): ReactElem
       <Text variant="caption" color="muted-foreground" className="text-center">
         {t(`terms.${period}`)}
       </Text>
+      <LegalLinks />
     </View>
   );
 }

@@ -57,6 +57,9 @@ export function VocabularyEditor({ vocabulary, draftRef }: VocabularyEditorProps
         placeholder={t('vocabulary.placeholder')}
         value={text}
         error={error}
+        // A single-line field would turn the line breaks of a pasted list into spaces.
+        multiline
+        className="max-h-32"
         autoCorrect={false}
         enterKeyHint="done"
         submitBehavior="submit"

@@ -1,36 +1,30 @@
 import { RECORDING_CAP_SEC, type RecordingMode } from '@sayline/contracts';
-import Globe from 'lucide-react-native/icons/globe';
 import Mic from 'lucide-react-native/icons/mic';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LanguagePickerSheet } from '../../../components/LanguagePickerSheet';
-import { Row } from '../../../components/Row';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { SpokenLanguageRow } from '../../../components/SpokenLanguageRow';
 import { useErrorToast } from '../../../components/use-error-toast';
-import { useFormatters } from '../../../i18n/use-formatters';
 import { useAccount, useActions } from '../../../session/use-session';
 import { ChoiceRow } from '../components/ChoiceRow';
 import { VocabularyRow } from '../components/VocabularyRow';
 
 export function RecordingSection(): ReactElement {
   const { t } = useTranslation('settings');
-  const { formatLanguageName } = useFormatters();
-  const { user, transcriptionLanguages } = useAccount();
+  const { user } = useAccount();
   const { updateSettings } = useActions();
   const showErrorToast = useErrorToast();
-  const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
 
   return (
     <>
       <SectionHeader title={t('sections.recording')} />
       <RowGroup>
-        <Row
+        <SpokenLanguageRow
           label={t('language.label')}
-          icon={Globe}
-          value={formatLanguageName(user.defaultLanguage)}
-          hasChevron
-          onPress={() => setIsLanguageSheetOpen(true)}
+          description={t('language.description')}
+          value={user.defaultLanguage}
+          onChange={defaultLanguage => updateSettings({ defaultLanguage }).catch(showErrorToast)}
         />
         <ChoiceRow<RecordingMode>
           label={t('mode.label')}
@@ -54,16 +48,6 @@ export function RecordingSection(): ReactElement {
         />
         <VocabularyRow />
       </RowGroup>
-      <LanguagePickerSheet
-        isOpen={isLanguageSheetOpen}
-        onClose={() => setIsLanguageSheetOpen(false)}
-        title={t('language.label')}
-        description={t('language.description')}
-        languageCodes={transcriptionLanguages}
-        hasAuto
-        value={user.defaultLanguage}
-        onSelect={defaultLanguage => updateSettings({ defaultLanguage }).catch(showErrorToast)}
-      />
     </>
   );
 }

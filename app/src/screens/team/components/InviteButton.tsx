@@ -24,6 +24,11 @@ interface InviteButtonProps {
   onInvited(email: string): void;
 }
 
+/** Mail apps copy an address as "Name <name@example.com>" or as a mailto link. */
+function extractAddress(text: string): string {
+  return /^[^<]*<([^<>]+)>$/.exec(text)?.[1] ?? text.replace(/^mailto:/i, '');
+}
+
 export function InviteButton({ team, onInvited }: InviteButtonProps): ReactElement {
   const { t } = useTranslation('team');
   const { isOnline } = useNetworkState();
@@ -40,7 +45,7 @@ export function InviteButton({ team, onInvited }: InviteButtonProps): ReactEleme
   }
 
   function validateEmail(text: string): string | null {
-    const email = emailSchema.safeParse(text).data;
+    const email = emailSchema.safeParse(extractAddress(text)).data;
     if (!email) {
       return t('invite.invalidEmail');
     }
@@ -52,7 +57,7 @@ export function InviteButton({ team, onInvited }: InviteButtonProps): ReactEleme
   }
 
   async function sendInvitation(text: string): Promise<void> {
-    const email = emailSchema.parse(text);
+    const email = emailSchema.parse(extractAddress(text));
     await inviteMember({ body: { email } });
     onInvited(email);
   }

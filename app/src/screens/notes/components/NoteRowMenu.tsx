@@ -1,28 +1,36 @@
-import { MAX_TITLE_LENGTH } from '@sayline/contracts';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '../../../components/ActionSheet';
-import { TextPromptSheet } from '../../../components/TextPromptSheet';
+import { RenameNoteSheet } from '../../../components/RenameNoteSheet';
 import { useErrorToast } from '../../../components/use-error-toast';
+import { useNote } from '../../../database/hooks/use-notes';
 import { isNoteHeld } from '../../../database/local-note';
 import type { LocalNote } from '../../../database/types';
 import { useActions } from '../../../session/use-session';
+import { TagSheet } from '../../note-detail/sheets/TagSheet';
 
-interface NoteMenuProps {
+interface NoteEditor {
+  noteId: string;
+  /** Null while the sheet closes and after that. */
+  openSheet: 'title' | 'tags' | null;
+}
+
+interface NoteRowMenuProps {
   /** Null while the menu is closed. */
   note: LocalNote | null;
   onClose(): void;
   onDelete(note: LocalNote): void;
 }
 
-export function NoteMenu({ note, onClose, onDelete }: NoteMenuProps): ReactElement {
+export function NoteRowMenu({ note, onClose, onDelete }: NoteRowMenuProps): ReactElement {
   const { t } = useTranslation(['notes', 'common']);
-  const { retryNote, updateNote } = useActions();
+  const { retryNote } = useActions();
   const showErrorToast = useErrorToast();
-  const [noteToRename, setNoteToRename] = useState<LocalNote | null>(null);
+  const [editor, setEditor] = useState<NoteEditor | null>(null);
 
   function listActions(menuNote: LocalNote): SheetAction[] {
     const canRetry = menuNote.status === 'failed' || isNoteHeld(menuNote);
@@ -33,7 +41,16 @@ export function NoteMenu({ note, onClose, onDelete }: NoteMenuProps): ReactEleme
     };
     return [
       ...(canRetry ? [retryAction] : []),
-      { label: t('menu.rename'), icon: Pencil, onPress: () => setNoteToRename(menuNote) },
+      {
+        label: t('menu.rename'),
+        icon: Pencil,
+        onPress: () => setEditor({ noteId: menuNote.id, openSheet: 'title' }),
+      },
+      {
+        label: t('menu.tags'),
+        icon: Tag,
+        onPress: () => setEditor({ noteId: menuNote.id, openSheet: 'tags' }),
+      },
       {
         label: t('common:delete'),
         icon: Trash,
@@ -51,15 +68,27 @@ export function NoteMenu({ note, onClose, onDelete }: NoteMenuProps): ReactEleme
         title={note?.title ?? ''}
         actions={note ? listActions(note) : []}
       />
-      <TextPromptSheet
-        isOpen={noteToRename !== null}
-        onClose={() => setNoteToRename(null)}
-        title={t('menu.renameTitle')}
-        label={t('menu.titleLabel')}
-        initialValue={noteToRename?.title}
-        maxCount={MAX_TITLE_LENGTH}
-        onSubmit={async title => noteToRename && updateNote(noteToRename.id, { title })}
-      />
+      {editor && (
+        <NoteEditorSheets {...editor} onClose={() => setEditor({ ...editor, openSheet: null })} />
+      )}
+    </>
+  );
+}
+
+/** Reads the note by its id, so that the tag sheet shows each change. */
+function NoteEditorSheets({
+  noteId,
+  openSheet,
+  onClose,
+}: NoteEditor & { onClose(): void }): ReactElement | null {
+  const note = useNote(noteId);
+  if (!note) {
+    return null;
+  }
+  return (
+    <>
+      <RenameNoteSheet note={note} isOpen={openSheet === 'title'} onClose={onClose} />
+      <TagSheet note={note} isOpen={openSheet === 'tags'} onClose={onClose} />
     </>
   );
 }
