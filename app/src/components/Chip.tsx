@@ -53,7 +53,7 @@ export function Chip({
       onPress={() => onPress()}
       onLongPress={onLongPress}
       className={joinClassNames(
-        'min-h-11 min-w-11 max-w-full justify-center active:opacity-60',
+        'min-h-11 min-w-11 max-w-full justify-center py-0.5 active:opacity-60',
         isDisabled && 'opacity-40',
       )}
     >

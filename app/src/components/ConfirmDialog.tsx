@@ -67,18 +67,23 @@ export function ConfirmDialog({
           aria-label={title}
           className="my-4 w-full max-w-[360px] shrink overflow-hidden rounded-sheet bg-card"
         >
-          <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 p-5">
+          <ScrollView
+            tabIndex={0}
+            alwaysBounceVertical={false}
+            contentContainerClassName="gap-2 px-5 pb-2 pt-5"
+          >
             <Text role="heading" variant="title">
               {title}
             </Text>
             <Text color="muted-foreground">{message}</Text>
+          </ScrollView>
+          <View className="gap-2 px-5 pb-5 pt-3">
             {error ? <ErrorText message={error} /> : null}
             <Button
               label={confirmLabel}
               variant={isDestructive ? 'destructive' : 'primary'}
               isLoading={isPending}
               onPress={onConfirm}
-              className="mt-3"
             />
             <Button
               label={cancelLabel ?? t('cancel')}
@@ -86,7 +91,7 @@ export function ConfirmDialog({
               isDisabled={isPending}
               onPress={onCancel}
             />
-          </ScrollView>
+          </View>
         </View>
       </Animated.View>
     </Overlay>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { joinClassNames } from './class-names';
 import { Text } from './Text';
 
@@ -15,7 +15,7 @@ interface SegmentedControlProps<Value extends string> {
   kind?: 'radio' | 'tabs';
 }
 
-/** Scrolls sideways when long labels or large text exceed its width. */
+/** Wraps when long labels or large text exceed its width, so that every option stays in view. */
 export function SegmentedControl<Value extends string>({
   label,
   options,
@@ -29,46 +29,38 @@ export function SegmentedControl<Value extends string>({
     <View
       role={isTabs ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      className="max-w-full overflow-hidden rounded-input bg-input-background"
+      className="max-w-full flex-row flex-wrap rounded-input bg-input-background px-[3px]"
     >
-      <ScrollView
-        horizontal
-        alwaysBounceHorizontal={false}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="grow px-[3px]"
-      >
-        {options.map(option => {
-          const isSelected = option.value === value;
-          return (
-            <Pressable
-              key={option.value}
-              role={isTabs ? 'tab' : 'radio'}
-              aria-label={option.label}
-              aria-selected={isTabs ? isSelected : undefined}
-              aria-checked={isTabs ? undefined : isSelected}
-              onPress={() => onChange(option.value)}
-              className="min-h-11 min-w-11 grow py-[3px] active:opacity-60"
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role={isTabs ? 'tab' : 'radio'}
+            aria-label={option.label}
+            aria-selected={isTabs ? isSelected : undefined}
+            aria-checked={isTabs ? undefined : isSelected}
+            onPress={() => onChange(option.value)}
+            className="min-h-11 min-w-11 max-w-full grow py-[3px] active:opacity-60"
+          >
+            <View
+              className={joinClassNames(
+                'grow items-center justify-center rounded-[9px] py-1',
+                isTabs ? 'px-1.5' : 'px-5',
+                isSelected ? 'bg-raised' : 'bg-transparent',
+              )}
             >
-              <View
-                className={joinClassNames(
-                  'grow items-center justify-center rounded-[9px] py-1',
-                  isTabs ? 'px-1.5' : 'px-5',
-                  isSelected ? 'bg-raised' : 'bg-transparent',
-                )}
+              <Text
+                variant={isTabs && isNarrow ? 'caption' : 'body'}
+                weight="medium"
+                color={isSelected ? 'foreground' : 'muted-foreground'}
               >
-                <Text
-                  variant={isTabs && isNarrow ? 'caption' : 'body'}
-                  weight="medium"
-                  color={isSelected ? 'foreground' : 'muted-foreground'}
-                >
-                  {option.label}
-                </Text>
-              </View>
-            </Pressable>
-          );
-        })}
-      </ScrollView>
+                {option.label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
     </View>
   );
 }

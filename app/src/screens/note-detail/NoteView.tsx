@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useIsShortScreen } from '../../components/use-is-short-screen';
 import { useIsKeyboardVisible } from '../../components/use-keyboard';
 import { useSegments } from '../../database/hooks/use-segments';
 import type { LocalNote } from '../../database/types';
@@ -42,6 +43,7 @@ export function NoteView(props: NoteViewProps): ReactElement {
   const viewStore = useNoteViewStore();
   const isFinding = useNoteViewState(state => state.findRequest !== null);
   const isHeaderCollapsed = useNoteViewState(state => state.isHeaderCollapsed);
+  const isShortScreen = useIsShortScreen();
   const isKeyboardVisible = useIsKeyboardVisible();
   const isTypingOnScreen = isKeyboardVisible && (isFinding || tab === 'ai');
   const isHeaderHidden = isHeaderCollapsed || isFinding || isTypingOnScreen;
@@ -50,7 +52,8 @@ export function NoteView(props: NoteViewProps): ReactElement {
   function selectTab(nextTab: TabName): void {
     setTab(nextTab);
     viewStore.setState(({ findRequest }) => ({
-      isHeaderCollapsed: false,
+      // The presets and the composer leave a short screen no room for the header.
+      isHeaderCollapsed: nextTab === 'ai' && isShortScreen,
       findRequest: nextTab === 'ai' ? null : findRequest,
     }));
   }

@@ -11,5 +11,5 @@ export const welcomeMessages = {
   },
   signIn: 'Continue with Google',
   signInFailed: 'Sign-in didn’t work.',
-  privacy: 'Your notes are private until you share them.',
+  privacy: 'Notes stay private until you share them.',
 };

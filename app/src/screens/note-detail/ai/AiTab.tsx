@@ -83,7 +83,7 @@ export function AiTab({ note }: AiTabProps): ReactElement {
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        onScroll={onScroll}
+        onScroll={isShortScreen ? undefined : onScroll}
         renderItem={({ item }) => (
           <AnswerItem
             answer={item}

@@ -38,8 +38,8 @@ export function QuestionComposer({
   return (
     <View className="gap-1.5 px-4 py-2">
       {length >= COUNTER_THRESHOLD && (
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+          <View className="grow basis-2/3">
             {length > MAX_QUESTION_LENGTH && (
               <ErrorText message={t('question.tooLong', { max: MAX_QUESTION_LENGTH })} />
             )}
@@ -61,7 +61,7 @@ export function QuestionComposer({
           enterKeyHint="send"
           onSubmitEditing={canSend ? onSend : undefined}
           className={joinClassNames(
-            'max-h-[84px] flex-1 rounded-[22px] bg-input-background px-4 py-3',
+            'max-h-[104px] flex-1 rounded-[22px] bg-input-background px-4 py-3',
             isDisabled && 'opacity-40',
           )}
         />

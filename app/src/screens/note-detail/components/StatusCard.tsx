@@ -35,14 +35,16 @@ export function StatusCard({
     <Card className="gap-2">
       <View className="flex-row items-center gap-2">
         <Icon icon={icon} color={iconColor} />
-        <Text role="heading" variant="headline" className="flex-1">
-          {title}
-        </Text>
-        {fraction !== undefined && (
-          <Text weight="semibold" color="link" isTabular>
-            {formatPercent(fraction)}
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text role="heading" variant="headline" className="max-w-full">
+            {title}
           </Text>
-        )}
+          {fraction !== undefined && (
+            <Text weight="semibold" color="link" isTabular>
+              {formatPercent(fraction)}
+            </Text>
+          )}
+        </View>
       </View>
       {fraction !== undefined && <ProgressBar fraction={fraction} label={title} />}
       <Text color="muted-foreground">{message}</Text>

@@ -49,12 +49,12 @@ export function BookmarksSheet({
             onClose();
             playFrom(bookmark.positionMs);
           }}
-          className="min-h-[52px] flex-1 flex-row items-center gap-3 py-3 pl-4 pr-2 active:opacity-60"
+          className="min-h-[52px] flex-1 flex-row flex-wrap items-center gap-x-3 py-3 pl-4 pr-2 active:opacity-60"
         >
           <View>
             <TimeChip positionMs={bookmark.positionMs} />
           </View>
-          <Text language={getTranscriptLanguage(note)} numberOfLines={2} className="flex-1">
+          <Text language={getTranscriptLanguage(note)} numberOfLines={2} className="grow basis-3/5">
             {text}
           </Text>
         </Pressable>

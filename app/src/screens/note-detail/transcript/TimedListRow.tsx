@@ -70,7 +70,7 @@ export const TimedListRow = memo(function TimedListRowView({
         onPress={() => playFrom(row.startMs)}
         onLongPress={onOpenMenu && (() => onOpenMenu(row))}
         className={joinClassNames(
-          'min-h-11 gap-3 p-2.5 active:opacity-60',
+          'min-h-11 flex-wrap gap-x-3 p-2.5 active:opacity-60',
           isRightToLeft ? 'flex-row-reverse' : 'flex-row',
         )}
       >
@@ -85,7 +85,8 @@ export const TimedListRow = memo(function TimedListRowView({
           </Text>
           {isBookmarked && <Icon icon={BookmarkIcon} color="warning" size={14} isFilled />}
         </View>
-        <View className="flex-1 gap-1">
+        {/* With large text, the time takes more than 30% of the width and the text moves below it. */}
+        <View className="grow basis-[70%] gap-1">
           <HighlightedText
             variant="transcript"
             language={language}

@@ -73,12 +73,12 @@ export const SearchResultCard = memo(function SearchResultCardView({
           aria-label={getSnippetLabel(snippet)}
           onPress={() => openNote(snippet)}
           className={joinClassNames(
-            'min-h-11 gap-2.5 pb-2 active:opacity-60',
+            'min-h-11 flex-wrap gap-x-2.5 pb-2 active:opacity-60',
             isRightToLeft(snippet.text) ? 'flex-row-reverse' : 'flex-row',
           )}
         >
           <TimeChip positionMs={snippet.startMs} />
-          <View className="flex-1">
+          <View className="grow basis-2/3">
             <HighlightedText
               color="muted-foreground"
               numberOfLines={3}

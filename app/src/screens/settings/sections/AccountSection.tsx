@@ -31,7 +31,7 @@ export function AccountSection(): ReactElement {
         <Avatar name={user.displayName} size="large" />
         <View className="flex-1">
           <View className="flex-row items-center gap-2">
-            <Text variant="headline" numberOfLines={1} className="flex-1">
+            <Text variant="headline" numberOfLines={2} className="flex-1">
               {user.displayName}
             </Text>
             <Text weight="semibold" color="link">
@@ -39,7 +39,7 @@ export function AccountSection(): ReactElement {
             </Text>
             <Icon icon={ChevronRight} color="muted-foreground" size={18} />
           </View>
-          <Text variant="caption" color="muted-foreground" numberOfLines={1} ellipsizeMode="middle">
+          <Text variant="caption" color="muted-foreground" numberOfLines={2}>
             {user.email}
           </Text>
         </View>

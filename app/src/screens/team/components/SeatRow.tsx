@@ -30,12 +30,12 @@ export function SeatRow({
       <Avatar {...avatar} />
       <View accessible className="flex-1 pl-3">
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text variant="label" numberOfLines={1} className="max-w-full">
+          <Text variant="label" numberOfLines={2} className="max-w-full">
             {label}
           </Text>
           {badge}
         </View>
-        <Text variant="caption" color="muted-foreground" numberOfLines={1} ellipsizeMode="middle">
+        <Text variant="caption" color="muted-foreground" numberOfLines={2}>
           {email}
         </Text>
       </View>
