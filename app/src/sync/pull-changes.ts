@@ -10,7 +10,7 @@ import { applyChanges } from './apply-changes';
 import type { SyncContext } from './sync-context';
 
 /** Screens can read only between transactions, so a large page is saved in several. */
-const MAX_CHANGES_PER_TRANSACTION = 25;
+const MAX_CHANGES_PER_TRANSACTION = 40;
 
 export async function getSyncCursor(db: SqlDatabase): Promise<string> {
   return (await getStoredValue(db, 'syncCursor')) ?? '';
