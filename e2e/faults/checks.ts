@@ -4,6 +4,7 @@ import { notes } from '@sayline/server/src/database/schema/notes';
 import { getChargedSeconds } from '@sayline/server/src/usage/usage-ledger';
 import type { Cluster } from './cluster';
 import { GENERATED_TITLE, translateText } from '@sayline/dev/testing/cluster/models';
+import type { Resumption } from './job-queue';
 import { readSpokenText } from './recordings';
 import type { Scenario } from './scenario';
 
@@ -14,7 +15,7 @@ const SPOKEN_PHRASES = ['planning meeting', 'revised schedule', 'presupuesto', '
 export interface RunResult {
   cluster: Cluster;
   scenarios: Scenario[];
-  resumeDurationsMs: number[];
+  resumptions: Resumption[];
 }
 
 function listKeptScenarios({ scenarios }: RunResult): Scenario[] {
@@ -80,9 +81,9 @@ export const CHECKS: Record<string, (result: RunResult) => Promise<void>> = {
     );
   },
 
-  async "a killed worker's jobs resume within 30 s"({ resumeDurationsMs }) {
+  async "a killed worker's jobs resume within 30 s"({ resumptions }) {
     assert.deepEqual(
-      resumeDurationsMs.filter(durationMs => durationMs > MAX_RESUME_MS),
+      resumptions.filter(({ durationMs }) => durationMs > MAX_RESUME_MS),
       [],
     );
   },

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Cluster } from './cluster';
 import { PHASES, type Fault, type FaultKind } from './fault-plan';
-import { measureResumeMs } from './job-queue';
+import { measureResumption, type Resumption } from './job-queue';
 import {
   HANG_DURATION_MS,
   sendBody,
@@ -13,6 +13,7 @@ import { waitUntil } from '@sayline/dev/testing/cluster/wait-until';
 
 /** Between the faults of one phase. The phases run at the same time, so their faults overlap. */
 const FAULT_INTERVAL_MS = 2500;
+const PROGRESS_FAULT_COUNT = 25;
 const DATABASE_CUT_INTERVAL_MS = 100;
 
 const hang: ModelFailure = response => {
@@ -38,7 +39,7 @@ function selectVariant<Value>(values: Value[], { variant }: Fault): Value {
 export class FaultInjector {
   readonly injectedFaults: Fault[] = [];
   /** One entry per killed worker. */
-  readonly resumeDurationsMs: Promise<number>[] = [];
+  readonly resumptions: Promise<Resumption>[] = [];
 
   private readonly injectors: Record<FaultKind, (fault: Fault) => Promise<unknown>> = {
     kill_worker: fault => this.killWorker(fault),
@@ -63,7 +64,9 @@ export class FaultInjector {
       PHASES.map(async phase => {
         for (const fault of faults.filter(candidate => candidate.phase === phase)) {
           await this.injectors[fault.kind](fault);
-          this.injectedFaults.push(fault);
+          if (this.injectedFaults.push(fault) % PROGRESS_FAULT_COUNT === 0) {
+            console.log(`${this.injectedFaults.length} of ${faults.length} faults injected`);
+          }
           await sleep(FAULT_INTERVAL_MS);
         }
       }),
@@ -86,7 +89,7 @@ export class FaultInjector {
 
   private async killWorker(fault: Fault): Promise<void> {
     await this.killProcess(this.cluster.workers, fault);
-    this.resumeDurationsMs.push(measureResumeMs(this.cluster.context.database));
+    this.resumptions.push(measureResumption(this.cluster.context.database));
   }
 
   private async cutDatabase(fault: Fault): Promise<void> {

@@ -35,14 +35,14 @@ export class FaultRun {
       ...Array.from({ length: SIMULTANEOUS_USER_COUNT }, () => this.runScenarios(recordings)),
       this.injectAndRecover(faults),
     ]);
-    await Promise.all(this.injector.resumeDurationsMs);
+    await Promise.all(this.injector.resumptions);
     // Includes the deletions that are scheduled for later.
     await waitForEmptyQueue(context, true);
   }
 
   async getResult(): Promise<RunResult> {
     const { cluster, scenarios, injector } = this;
-    return { cluster, scenarios, resumeDurationsMs: await Promise.all(injector.resumeDurationsMs) };
+    return { cluster, scenarios, resumptions: await Promise.all(injector.resumptions) };
   }
 
   listUnfinishedNoteIds(): string[] {

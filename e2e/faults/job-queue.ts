@@ -2,24 +2,34 @@ import type { Database } from '@sayline/server/src/database/database';
 import { sql } from 'drizzle-orm';
 import { waitUntil } from '@sayline/dev/testing/cluster/wait-until';
 
-/**
- * Call this when a worker was killed. Resolves to the time until each job that was locked then has
- * finished, failed by itself, or been taken again.
- */
-export async function measureResumeMs(database: Database): Promise<number> {
+export interface Resumption {
+  durationMs: number;
+  /** The jobs that resumed last, and whether they were still locked just before. */
+  lastJobs: Record<string, unknown>[];
+}
+
+/** Call this when a worker was killed. Resolves when each of its jobs has been taken again. */
+export async function measureResumption(database: Database): Promise<Resumption> {
   const startTimeMs = performance.now();
-  const { rows } = await database.execute(
-    sql`select id, attempts, run_at from graphile_worker.jobs where locked_at is not null`,
-  );
-  // Taking a job raises `attempts`, and a failure moves `run_at`. Unlocking changes neither.
+  const { rows: lockedJobs } = await database.execute(sql`
+    select id, attempts, run_at, now() as killed_at
+    from graphile_worker.jobs where locked_at is not null`);
+  let lastJobs: Resumption['lastJobs'] = [];
+  // Taking a job raises `attempts`, and a failure moves `run_at`; unlocking changes neither. A job
+  // with a later heartbeat belongs to the surviving worker.
   await waitUntil(async () => {
-    const { rowCount } = await database.execute(sql`
-      select 1 from graphile_worker.jobs natural join json_to_recordset(${JSON.stringify(rows)}::json)
-        as locked(id bigint, attempts int, run_at timestamptz)
-      where attempts < max_attempts`);
-    return rowCount === 0;
+    const { rows } = await database.execute(sql`
+      select task_identifier, locked_at is not null as is_locked
+      from graphile_worker.jobs
+      natural join json_to_recordset(${JSON.stringify(lockedJobs)}::json)
+        as locked(id bigint, attempts int, run_at timestamptz, killed_at timestamptz)
+      where attempts < max_attempts and not exists (
+        select 1 from job_heartbeats
+        where job_id = id and job_heartbeats.updated_at > killed_at + interval '1 second')`);
+    lastJobs = rows.length > 0 ? rows : lastJobs;
+    return rows.length === 0;
   });
-  return performance.now() - startTimeMs;
+  return { durationMs: performance.now() - startTimeMs, lastJobs };
 }
 
 /** Makes the retries due that wait for their backoff. Locked jobs stay locked. */

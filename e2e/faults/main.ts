@@ -43,9 +43,11 @@ function printFaultCounts(faults: Fault[]): void {
   console.table(Object.fromEntries(rows));
 }
 
-function printTotals({ scenarios, resumeDurationsMs }: RunResult): void {
+function printTotals({ scenarios, resumptions }: RunResult): void {
   const deletedCount = scenarios.filter(scenario => scenario.plan.deletion).length;
-  const resumeSec = (Math.max(0, ...resumeDurationsMs) / 1000).toFixed(1);
+  const resumeSec = (
+    Math.max(0, ...resumptions.map(({ durationMs }) => durationMs)) / 1000
+  ).toFixed(1);
   console.log(`${scenarios.length} notes, of which ${deletedCount} were deleted`);
   console.log(`The jobs of killed workers resumed after at most ${resumeSec} s`);
 }
