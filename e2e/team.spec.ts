@@ -57,9 +57,8 @@ test('an invited member reads a team note until the owner removes them', async (
   });
 
   await test.step('the member finds it by searching', async () => {
-    // The search field appears once the member has a note of their own.
-    await (await server.signIn({ email: memberEmail })).createNote({ title: 'Own draft' });
-    await memberPhone.restart();
+    await memberPhone.pressButton('Back');
+    await memberPhone.openTab('Notes');
     await memberPhone.page.getByRole('searchbox').fill('Friday');
     await expect(memberPhone.page.getByRole('heading', { name: '1 note' })).toBeVisible();
   });

@@ -31,7 +31,7 @@ export interface ApiClient {
   getAudioRequest(noteId: string): { url: string; headers: Record<string, string> };
 }
 
-export interface ApiClientOptions {
+interface ApiClientOptions {
   baseUrl: string;
   getSessionToken?(): string;
   /** Called with the token that the server rejected. */

@@ -1,8 +1,9 @@
-import { createContext, useContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import { createContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useServices } from '../services/ServicesProvider';
 import { useActions } from '../session/use-session';
+import { useRequiredContext } from '../use-required-context';
 import { getAudioInputs, type AudioInputs } from './audio-inputs';
 import { PlayerProvider, usePlayer } from './player/PlayerProvider';
 import { isBusyPhase } from './recorder/recorder-state';
@@ -25,11 +26,7 @@ export function AudioProvider({ children }: { children: ReactNode }): ReactEleme
 }
 
 export function useAudioInputs(): AudioInputs {
-  const inputs = useContext(AudioInputsContext);
-  if (!inputs) {
-    throw new Error('useAudioInputs was called outside AudioProvider');
-  }
-  return inputs;
+  return useRequiredContext(AudioInputsContext, 'AudioProvider');
 }
 
 /** Disables playback for as long as a recording is open. */

@@ -10,6 +10,7 @@ import {
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { MOTION_DURATION_MS } from '../theme/motion';
+import { useRequiredContext } from '../use-required-context';
 import { KeyboardAvoider } from './KeyboardAvoider';
 import { Text } from './Text';
 import { useAnnouncement } from './use-announcement';
@@ -21,7 +22,7 @@ const ACTION_DURATION_MS = 6000;
 const BOTTOM_OFFSET = 136;
 const FADE_IN = FadeInDown.duration(MOTION_DURATION_MS);
 
-export interface Toast {
+interface Toast {
   message: string;
   action?: { label: string; onPress(): void };
   durationMs?: number;
@@ -100,11 +101,7 @@ function ToastView({
 }
 
 export function useToast(): ShowToast {
-  const showToast = useContext(ToastContext);
-  if (!showToast) {
-    throw new Error('useToast was called outside ToastProvider');
-  }
-  return showToast;
+  return useRequiredContext(ToastContext, 'ToastProvider');
 }
 
 /** Hides the current toast each time `isTriggered` becomes true. */

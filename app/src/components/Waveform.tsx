@@ -1,10 +1,9 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { MAX_PEAK, resampleByMaximum } from '../audio/peaks';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
-
-const MAX_PEAK = 255;
 
 interface WaveformProps {
   /** Amplitudes from 0 to 255. Without any, the bars are flat. */
@@ -14,15 +13,6 @@ interface WaveformProps {
   progress?: number;
   color?: ColorName;
   barWidth?: number;
-}
-
-/** Returns `barCount` amplitudes, each the maximum of the peaks that its bar covers. */
-function resamplePeaks(peaks: readonly number[], barCount: number): number[] {
-  return Array.from({ length: barCount }, (_value, index) => {
-    const start = Math.floor((index * peaks.length) / barCount);
-    const end = Math.floor(((index + 1) * peaks.length) / barCount);
-    return Math.max(0, ...peaks.slice(start, Math.max(end, start + 1)));
-  });
 }
 
 /** Decorative bars that fill the parent's width. */
@@ -38,7 +28,7 @@ export function Waveform({
 
   const barPaths = useMemo(() => {
     const barCount = Math.floor(width / (barWidth * 1.8));
-    return resamplePeaks(peaks, barCount).map((peak, index) => {
+    return resampleByMaximum(peaks, barCount).map((peak, index) => {
       const length = Math.max(1, (peak / MAX_PEAK) * (height - barWidth));
       return `M${((index + 0.5) * width) / barCount} ${(height - length) / 2}v${length}`;
     });

@@ -2,13 +2,13 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UNDO_WINDOW_MS } from '../database/actions/note-actions';
 import type { LocalNote } from '../database/types';
-import { useActions } from '../session/use-session';
+import { useActions, useNetworkState } from '../session/use-session';
 import { ConfirmDialog } from './ConfirmDialog';
 import { useToast } from './ToastProvider';
 import { useErrorToast } from './use-error-toast';
 
 interface DeletionRequest {
-  note: Pick<LocalNote, 'id' | 'title'>;
+  note: Pick<LocalNote, 'id' | 'title' | 'shareLink'>;
   onConfirmed?(): void;
 }
 
@@ -22,6 +22,7 @@ interface NoteDeletion {
 export function useNoteDeletion(): NoteDeletion {
   const { t } = useTranslation(['notes', 'common']);
   const actions = useActions();
+  const { isOnline } = useNetworkState();
   const showToast = useToast();
   const showErrorToast = useErrorToast();
   const [request, setRequest] = useState<DeletionRequest | null>(null);
@@ -52,11 +53,16 @@ export function useNoteDeletion(): NoteDeletion {
     });
   }
 
+  function getMessage({ title, shareLink }: DeletionRequest['note']): string {
+    const message = t('deletion.message', { title });
+    return shareLink && !isOnline ? `${message} ${t('deletion.offlineLink')}` : message;
+  }
+
   const deletionDialog = request && (
     <ConfirmDialog
       isOpen
       title={t('deletion.title')}
-      message={t('deletion.message', { title: request.note.title })}
+      message={getMessage(request.note)}
       confirmLabel={t('deletion.confirm')}
       onConfirm={() => deleteNote(request).catch(showErrorToast)}
       onCancel={() => setRequest(null)}

@@ -5,7 +5,7 @@ import { useFormatters } from '../i18n/use-formatters';
 import { useSyncStatus } from '../session/use-session';
 import type { StatusTone } from './StatusBadge';
 
-export interface NoteStatusDisplay {
+interface NoteStatusDisplay {
   label: string;
   tone: StatusTone;
   /** Set while measured work is running. */
@@ -37,6 +37,10 @@ export function useNoteStatus(note: LocalNote): NoteStatusDisplay {
   }
   if (note.retranscription?.status === 'pending') {
     return describeProgress('transcribing', note.retranscription.progress);
+  }
+  if (note.status === 'uploading' && !note.isUploadPending) {
+    // Another phone uploads it, and only that phone knows how much is left.
+    return { label: t('status.otherDevice'), tone: 'neutral' };
   }
   switch (note.status) {
     case 'uploading':

@@ -14,7 +14,7 @@ export interface Transaction {
   publish(...topics: Topic[]): void;
 }
 
-export type TopicListener = (topics: ReadonlySet<Topic>) => void;
+type TopicListener = (topics: ReadonlySet<Topic>) => void;
 
 /**
  * One connection whose reads and transactions run one at a time, in call order. A callback must

@@ -3,7 +3,7 @@ import { differenceInCalendarDays, isThisYear } from 'date-fns';
 import type { i18n as I18n } from 'i18next';
 
 /** A Date, an ISO 8601 string or epoch milliseconds. */
-export type DateInput = Date | string | number;
+type DateInput = Date | string | number;
 
 export interface Formatters {
   /** "Jan 10", with the year when it is not the current one. */

@@ -1,12 +1,9 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
+import { useRequiredContext } from '../use-required-context';
 import type { Formatters } from './formatters';
 
 export const FormattersContext = createContext<Formatters | null>(null);
 
 export function useFormatters(): Formatters {
-  const formatters = useContext(FormattersContext);
-  if (!formatters) {
-    throw new Error('useFormatters was called outside I18nProvider');
-  }
-  return formatters;
+  return useRequiredContext(FormattersContext, 'I18nProvider');
 }

@@ -1,4 +1,5 @@
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode } from 'react';
+import { useRequiredContext } from '../use-required-context';
 import type { AppServices } from './app-services';
 
 const ServicesContext = createContext<AppServices | null>(null);
@@ -13,9 +14,5 @@ export function ServicesProvider({ services, children }: ServicesProviderProps):
 }
 
 export function useServices(): AppServices {
-  const services = useContext(ServicesContext);
-  if (!services) {
-    throw new Error('useServices was called outside ServicesProvider');
-  }
-  return services;
+  return useRequiredContext(ServicesContext, 'ServicesProvider');
 }

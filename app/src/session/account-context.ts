@@ -36,7 +36,7 @@ export interface Actions extends NoteActions, TagActions, SettingsActions, Recor
 }
 
 /** The stored values that screens need without a loading state. */
-export interface AccountState {
+interface AccountState {
   account: Account;
   preferences: Preferences;
   hasSynced: boolean;
@@ -53,9 +53,9 @@ export interface AccountContext extends SyncContext {
   close(): Promise<void>;
 }
 
-export type StorageServices = Pick<AppServices, 'sqlDriver' | 'fileStore'>;
+type StorageServices = Pick<AppServices, 'sqlDriver' | 'fileStore'>;
 
-export interface AccountContextOptions {
+interface AccountContextOptions {
   services: StorageServices & Pick<AppServices, 'crashReporter'>;
   userId: string;
   api: ApiClient;

@@ -23,7 +23,7 @@ import {
 /** `expired` follows a 401. The account stays open, so a running recording goes on. */
 export type SessionStatus = 'loading' | 'signed_out' | 'signed_in' | 'expired';
 
-export interface SessionState {
+interface SessionState {
   status: SessionStatus;
   context: AccountContext | null;
   network: NetworkState;
@@ -45,7 +45,7 @@ export interface SessionManager {
   closeUnlessRecording(): Promise<void>;
 }
 
-export type SessionServices = Pick<
+type SessionServices = Pick<
   AppServices,
   | 'apiBaseUrl'
   | 'crashReporter'

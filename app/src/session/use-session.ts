@@ -1,5 +1,5 @@
 import type { Account } from '@sayline/contracts';
-import { useCallback, useContext } from 'react';
+import { useCallback } from 'react';
 import { createStore, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { ApiClient } from '../api/api-client';
@@ -7,11 +7,12 @@ import { DEFAULT_PREFERENCES } from '../database/tables/preferences';
 import type { Preferences } from '../database/types';
 import type { NetworkState } from '../services/network-monitor';
 import { getUploadWaitReason, type UploadWaitReason } from '../sync/sync-engine';
+import { useRequiredContext } from '../use-required-context';
 import type { AccountContext, Actions } from './account-context';
 import { SessionContext, type SessionContextValue } from './session-context';
 import type { SessionActions, SessionStatus } from './session-manager';
 
-export interface SyncStatus {
+interface SyncStatus {
   /** False until the first complete pull on this phone. */
   hasSynced: boolean;
   /** The last request failed although the phone is online. */
@@ -22,11 +23,7 @@ export interface SyncStatus {
 const signedOutStore = createStore(() => ({ preferences: DEFAULT_PREFERENCES }));
 
 function useSessionContext(): SessionContextValue {
-  const value = useContext(SessionContext);
-  if (!value) {
-    throw new Error('A session hook was called outside SessionProvider');
-  }
-  return value;
+  return useRequiredContext(SessionContext, 'SessionProvider');
 }
 
 export function useSession(): { status: SessionStatus; userId: string | null } {

@@ -1,7 +1,7 @@
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
-export interface BackgroundTaskOptions {
+interface BackgroundTaskOptions {
   /** Resolves to the delay in milliseconds before the next run, or to null to wait for a request. */
   run(): Promise<number | null>;
   isEnabled(): boolean;

@@ -13,7 +13,7 @@ const RECORDING_DELAY_MS = 15_000;
 /** A note gets its generated title after it is done, and no state announces that. */
 const TITLE_DELAYS_MS = [1500, 5000, 15_000];
 
-export interface PendingWork {
+interface PendingWork {
   isTranscribing: boolean;
   isGenerating: boolean;
   isRecording: boolean;

@@ -12,7 +12,7 @@ import { pushChanges } from './push-changes';
 import type { SyncContext } from './sync-context';
 import { UploadQueue } from './upload-queue';
 
-export interface SyncState extends NetworkState {
+interface SyncState extends NetworkState {
   isStarted: boolean;
   isWifiOnlyUpload: boolean;
   /** The last request failed although the phone is online. */

@@ -14,7 +14,7 @@ const MIN_PART_BYTE_COUNT = 32 * 1024;
 /** A full part that uploads faster than this doubles the part size. */
 const FAST_PART_DURATION_MS = 5000;
 
-export interface UploadQueueOptions {
+interface UploadQueueOptions {
   /** Checked before each request. */
   isEnabled(): boolean;
   /** Called when the server has answered a request to transcribe. */

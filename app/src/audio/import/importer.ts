@@ -5,7 +5,7 @@ import type { FileStore } from '../../services/file-store';
 import { stageFile, STAGING_DIRECTORY, type StagingResult } from './staged-file';
 
 export type PendingImport = { source: ExternalAudioFile } & ({ status: 'copying' } | StagingResult);
-export type StagedImport = Extract<PendingImport, { status: 'staged' }>;
+type StagedImport = Extract<PendingImport, { status: 'staged' }>;
 
 /** The chosen files that wait for the user's confirmation, oldest first. */
 export class Importer {

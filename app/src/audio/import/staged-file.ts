@@ -9,7 +9,7 @@ import { readFileHeader } from './file-header';
 
 export const STAGING_DIRECTORY = 'import-staging';
 
-export type ImportRefusal = 'too_large' | 'empty' | 'unsupported' | 'disk_full' | 'unreadable';
+type ImportRefusal = 'too_large' | 'empty' | 'unsupported' | 'disk_full' | 'unreadable';
 
 /** A validated copy of the chosen file that is not a note yet. */
 export interface StagedFile {

@@ -1,14 +1,8 @@
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useMemo,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { createContext, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../services/ServicesProvider';
 import { useActions } from '../../session/use-session';
+import { useRequiredContext } from '../../use-required-context';
 import { Player } from './player';
 import type { PlayerState } from './player-state';
 
@@ -25,11 +19,7 @@ export function PlayerProvider({ children }: { children: ReactNode }): ReactElem
 }
 
 export function usePlayer(): Player {
-  const player = useContext(PlayerContext);
-  if (!player) {
-    throw new Error('usePlayer was called outside PlayerProvider');
-  }
-  return player;
+  return useRequiredContext(PlayerContext, 'PlayerProvider');
 }
 
 /** Re-renders only when the selected value changes. */

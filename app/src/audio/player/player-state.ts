@@ -1,5 +1,5 @@
 export const PLAYBACK_SPEEDS = [1, 1.5, 2] as const;
-export type PlaybackSpeed = (typeof PLAYBACK_SPEEDS)[number];
+type PlaybackSpeed = (typeof PLAYBACK_SPEEDS)[number];
 
 export type PlaybackFailureReason =
   | 'recording_active'

@@ -29,7 +29,7 @@ export interface Track {
   serverCopy: 'missing' | 'available' | 'downloaded';
 }
 
-export interface AudioLibrary {
+interface AudioLibrary {
   /** Fetches the server's playable copy and resolves to its path. */
   downloadAudio(noteId: string, onProgress: (fraction: number) => void): Promise<string>;
   savePlaybackPosition(noteId: string, positionMs: number): Promise<void>;

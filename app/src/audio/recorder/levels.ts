@@ -1,18 +1,15 @@
 import { WAVEFORM_PEAK_COUNT } from '@sayline/contracts';
+import { MAX_PEAK, resampleByMaximum } from '../peaks';
 
-const MAX_PEAK = 255;
 /** About the noise of a quiet room. */
 const METER_FLOOR_DB = -55;
 
 /** Reduces evenly spaced dBFS levels to the amplitudes of `Note.peaks`. */
 export function getPeaks(levelsDb: readonly number[]): number[] {
   const peakCount = Math.min(WAVEFORM_PEAK_COUNT, levelsDb.length);
-  return Array.from({ length: peakCount }, (_value, peakIndex) => {
-    const startIndex = Math.floor((peakIndex * levelsDb.length) / peakCount);
-    const endIndex = Math.floor(((peakIndex + 1) * levelsDb.length) / peakCount);
-    const loudestDb = Math.max(...levelsDb.slice(startIndex, endIndex));
-    return Math.round(MAX_PEAK * 10 ** (Math.min(0, loudestDb) / 20));
-  });
+  return resampleByMaximum(levelsDb, peakCount).map(loudestDb =>
+    Math.round(MAX_PEAK * 10 ** (Math.min(0, loudestDb) / 20)),
+  );
 }
 
 /** The height of a meter bar, from 0 to 1. The exponent separates speech from room noise. */

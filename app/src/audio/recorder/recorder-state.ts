@@ -4,7 +4,7 @@ import type { InterruptionReason } from '../../services/audio-recorder';
 const CAP_WARNING_SEC = 120;
 
 export type RecordingFailure = 'disk_full' | 'write_failed';
-export type StartFailure = RecordingFailure | 'microphone_in_use' | 'too_short';
+type StartFailure = RecordingFailure | 'microphone_in_use' | 'too_short';
 export type PauseReason = 'user' | InterruptionReason | RecordingFailure;
 export type AutoSaveReason = 'cap' | 'disk_full' | 'recovered';
 export type SaveReason = 'user' | AutoSaveReason;
@@ -41,10 +41,7 @@ export function isBusyPhase(phase: RecorderPhase): boolean {
   return phase.status === 'starting' || isActivePhase(phase);
 }
 
-export function getRemainingSec({
-  mode,
-  elapsedSec,
-}: Pick<RecorderState, 'mode' | 'elapsedSec'>): number {
+function getRemainingSec({ mode, elapsedSec }: Pick<RecorderState, 'mode' | 'elapsedSec'>): number {
   return Math.max(0, RECORDING_CAP_SEC[mode] - elapsedSec);
 }
 

@@ -15,12 +15,12 @@ export interface RecordingTarget {
   audioPath: string;
 }
 
-export interface InterruptedRecording extends RecordingTarget {
+interface InterruptedRecording extends RecordingTarget {
   /** The length last reported. The server may have these bytes, so they must not change. */
   byteCount: number;
 }
 
-export interface RecordingResult {
+interface RecordingResult {
   durationSec: number;
   peaks: number[];
 }

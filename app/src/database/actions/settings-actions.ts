@@ -9,7 +9,7 @@ import type { ActionContext } from './action-context';
 
 const RECENT_LANGUAGE_COUNT = 5;
 
-export type SettingsEdit = Partial<Pick<User, 'defaultLanguage' | 'defaultMode' | 'vocabulary'>>;
+type SettingsEdit = Partial<Pick<User, 'defaultLanguage' | 'defaultMode' | 'vocabulary'>>;
 
 export interface SettingsActions {
   updateSettings(edit: SettingsEdit): Promise<void>;

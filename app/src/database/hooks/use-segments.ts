@@ -7,7 +7,7 @@ import { countTranslatedSegments, listTranslatedSegments } from '../tables/trans
 import type { TranscriptSegment, TranslatedSegment } from '../types';
 import { getLiveQueryOptions, useLiveQuery, type LiveQuery } from './use-live-query';
 
-export interface SegmentList<Row> {
+interface SegmentList<Row> {
   segments: Row[];
   /** True until the first page has loaded. */
   isLoading: boolean;

@@ -2,7 +2,7 @@ import type { TextRange } from '../types';
 import { findFoldedRanges, foldSegmentText, foldText, unfoldRanges } from './fold-text';
 import { findPartIndex, getPartOffsets } from './part-offsets';
 
-export interface SegmentMatchPart extends TextRange {
+interface SegmentMatchPart extends TextRange {
   segmentIndex: number;
 }
 

@@ -1,3 +1,5 @@
+import { findLastIndexAtMost } from '../../binary-search';
+
 /** The offset of each part of a concatenated text, given the parts' lengths. */
 export function getPartOffsets(lengths: readonly number[]): number[] {
   let nextOffset = 0;
@@ -7,17 +9,7 @@ export function getPartOffsets(lengths: readonly number[]): number[] {
   });
 }
 
-/** The index of the part that contains `offset`, by binary search. */
+/** The index of the part that contains `offset`. */
 export function findPartIndex(partOffsets: readonly number[], offset: number): number {
-  let low = 0;
-  let high = partOffsets.length - 1;
-  while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
-    if ((partOffsets[middle] ?? Infinity) <= offset) {
-      low = middle;
-    } else {
-      high = middle - 1;
-    }
-  }
-  return low;
+  return findLastIndexAtMost(partOffsets, partOffset => partOffset, offset);
 }

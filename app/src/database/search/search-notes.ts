@@ -13,7 +13,7 @@ export const MAX_SEARCH_QUERY_LENGTH = 500;
 const TRIGRAM_LENGTH = 3;
 const MAX_SNIPPETS_PER_NOTE = 2;
 
-export interface SearchRequest extends NoteFilter {
+interface SearchRequest extends NoteFilter {
   query: string;
   limit: number;
 }

@@ -120,6 +120,16 @@ describe('the action menu', () => {
     expect(getCurrentRoute().name).toBe('Tabs');
   });
 
+  it('warns that a deletion made offline leaves the link working', async () => {
+    const shareLink = { id: 'link', url: 'https://example.com/s/link', includeAudio: false };
+    await renderNoteDetail({ note: { shareLink }, isOffline: true });
+    await pressControl('button', 'More actions');
+
+    await pressControl('button', 'Delete');
+
+    expect(await screen.findByText(/keeps working until this phone is back/)).toBeOnTheScreen();
+  });
+
   it('keeps a live link on, and refuses changes to it, while offline', async () => {
     const shareLink = { id: 'link', url: 'https://example.com/s/link', includeAudio: false };
     await renderNoteDetail({ note: { shareLink }, isOffline: true });

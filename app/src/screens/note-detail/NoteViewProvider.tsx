@@ -1,7 +1,8 @@
-import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, useState, type ReactElement, type ReactNode } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
+import { useRequiredContext } from '../../use-required-context';
 
-export interface FindRequest {
+interface FindRequest {
   query: string;
   /** The first match at or after this position is active while `stepCount` is 0. */
   anchorMs: number;
@@ -9,7 +10,7 @@ export interface FindRequest {
   stepCount: number;
 }
 
-export interface FindResult {
+interface FindResult {
   matchCount: number;
   activeMatchIndex: number;
 }
@@ -46,11 +47,7 @@ export function NoteViewProvider({
 }
 
 export function useNoteViewStore(): StoreApi<NoteViewState> {
-  const store = useContext(NoteViewContext);
-  if (!store) {
-    throw new Error('useNoteViewStore was called outside NoteViewProvider');
-  }
-  return store;
+  return useRequiredContext(NoteViewContext, 'NoteViewProvider');
 }
 
 export function useNoteViewState<Value>(selectValue: (state: NoteViewState) => Value): Value {

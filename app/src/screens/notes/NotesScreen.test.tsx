@@ -1,4 +1,5 @@
 import { pressButton } from '@sayline/dev/testing/app/press-control';
+import { buildTeamAccount, TEAM_MEMBER, TEAM_OWNER } from '@sayline/dev/testing/app/team-fixtures';
 import { randomUUID } from 'node:crypto';
 import { createMemoryServices } from '@sayline/dev/devices/memory/memory-services';
 import { buildNoteChanges, TEST_USER_ID } from '@sayline/dev/testing/app/fixtures';
@@ -21,10 +22,10 @@ const LIBRARY = [
   ...buildNoteChanges({ title: 'Roof' }, ['The membrane leaks.']),
 ];
 
-function renderOffline(changes) {
+function renderOffline(changes, account) {
   const services = createMemoryServices();
   services.scenario.setState({ isOffline: true });
-  return renderScreen(NotesScreen, { services, changes });
+  return renderScreen(NotesScreen, { services, changes, account });
 }
 
 const findCard = title => screen.findByRole('button', { name: new RegExp(`^${title}, `) });
@@ -58,6 +59,17 @@ describe('the list', () => {
     expect(await screen.findByText('Roof', { includeHiddenElements: true })).toBeTruthy();
   });
 
+  test('a team member without notes of their own can search those of the team', async () => {
+    const account = buildTeamAccount(TEAM_MEMBER);
+    const teamNote = { title: 'Launch review', ownerId: TEAM_OWNER.id, teamId: account.team.id };
+    await renderOffline(buildNoteChanges(teamNote, ['We launch on Friday.']), account);
+    await screen.findByRole('heading', { name: 'No notes yet' });
+
+    await searchFor('friday');
+
+    expect(await screen.findByRole('button', { name: 'Launch review' })).toBeOnTheScreen();
+  });
+
   test('notes are grouped under one heading for each day', async () => {
     const today = new Date().toISOString();
     await renderOffline([
@@ -73,6 +85,7 @@ describe('the list', () => {
   test.each([
     [{ status: 'transcribing', progress: 0.62 }, 'Transcribing 62%'],
     [{ status: 'queued' }, 'Queued'],
+    [{ status: 'uploading' }, 'Waiting for audio'],
     [{ status: 'failed', errorCode: 'audio_damaged' }, 'Failed'],
     [{ status: 'draft', errorCode: 'usage_limit_exceeded' }, 'Needs minutes'],
   ])('a note with %j has the badge "%s"', async (fields, badge) => {

@@ -14,6 +14,7 @@ import { useIsKeyboardVisible } from '../../components/use-keyboard';
 import { useNoteDeletion } from '../../components/use-note-deletion';
 import { MAX_SEARCH_QUERY_LENGTH } from '../../database/search/search-notes';
 import type { LocalNote } from '../../database/types';
+import { useAccount } from '../../session/use-session';
 import { useImportAudio } from '../import/hooks/use-import-audio';
 import { EmptyLibrary } from './components/EmptyLibrary';
 import { NoMatches } from './components/NoMatches';
@@ -29,6 +30,7 @@ export function NotesScreen(): ReactElement {
   const { t } = useTranslation(['notes', 'common']);
   const navigation = useNavigation();
   const importAudio = useImportAudio();
+  const { team } = useAccount();
   const isRecording = useIsRecording();
   const isKeyboardVisible = useIsKeyboardVisible();
   const { requestDeletion, deletionDialog } = useNoteDeletion();
@@ -38,6 +40,8 @@ export function NotesScreen(): ReactElement {
 
   const hasNoMatches = filter.isActive && list.items?.length === 0;
   const isLibraryEmpty = !filter.isActive && list.items?.length === 0;
+  // Search covers the team's notes too, which a new member has before any of their own.
+  const hasSearchField = !isLibraryEmpty || team !== null;
   const hasRecordButton =
     !isLibraryEmpty && !hasNoMatches && !filter.isSearching && !isRecording && !isKeyboardVisible;
   useAnnouncement(hasNoMatches ? t('search.emptyTitle') : null);
@@ -81,7 +85,7 @@ export function NotesScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={t('title')} action={!isLibraryEmpty && importButton} />
-      {!isLibraryEmpty && (
+      {hasSearchField && (
         <View className="gap-1.5 pb-1">
           <SearchField
             label={t('search.label')}

@@ -8,7 +8,7 @@ import {
 // Latin, Arabic and CJK commas, semicolons, tabs and line breaks.
 const TERM_SEPARATOR = /[,;\t\n\r\u2028،，、；]/;
 
-export type AddTermsError = 'tooLong' | 'tooMany' | 'duplicate';
+type AddTermsError = 'tooLong' | 'tooMany' | 'duplicate';
 
 /** Returns `vocabulary` followed by the terms in `text` that it does not have yet. */
 export function addTerms(

@@ -10,6 +10,7 @@ export const notesMessages: typeof englishMessages = {
     uploading: 'Hochladen {{percent}}',
     waitingForConnection: 'Wartet auf Upload',
     waitingForWifi: 'Wartet auf WLAN',
+    otherDevice: 'Wartet auf Audio',
     queued: 'In Warteschlange',
     transcribing: 'Transkription {{percent}}',
     done: 'Fertig',
@@ -77,6 +78,7 @@ export const notesMessages: typeof englishMessages = {
     title: 'Diese Notiz löschen?',
     message:
       '„{{title}}“ wird auf all deinen Geräten gelöscht, samt Audio, Transkript, Übersetzungen, KI-Antworten und öffentlichem Link.',
+    offlineLink: 'Der Link funktioniert weiter, bis dieses Handy wieder online ist.',
     confirm: 'Notiz löschen',
     deleted: 'Notiz gelöscht',
     tooLate: 'Das lässt sich nicht mehr rückgängig machen.',

@@ -8,6 +8,7 @@ export const notesMessages = {
     uploading: 'Uploading {{percent}}',
     waitingForConnection: 'Waiting to upload',
     waitingForWifi: 'Waiting for Wi-Fi',
+    otherDevice: 'Waiting for audio',
     queued: 'Queued',
     transcribing: 'Transcribing {{percent}}',
     done: 'Done',
@@ -74,6 +75,7 @@ export const notesMessages = {
     title: 'Delete this note?',
     message:
       '“{{title}}” is deleted on all your phones, with its audio, transcript, translations, AI answers and public link.',
+    offlineLink: 'The link keeps working until this phone is back online.',
     confirm: 'Delete note',
     deleted: 'Note deleted',
     tooLate: 'It’s too late to undo this.',

@@ -13,11 +13,11 @@ import type { LocalNote } from '../../../database/types';
 import { useErrorMessage } from '../../../i18n/use-error-message';
 import { useHeaderCollapseHandler } from '../hooks/use-header-collapse';
 import { useIsShortScreen } from '../../../components/use-is-short-screen';
+import { useUnavailableReason } from '../hooks/use-unavailable-reason';
 import { AnswerItem } from './AnswerItem';
 import { PresetChips } from './PresetChips';
 import { QuestionComposer } from './QuestionComposer';
 import { useQuestionDraft } from './use-question-draft';
-import { useUnavailableReason } from './use-unavailable-reason';
 
 interface AiTabProps {
   note: LocalNote;

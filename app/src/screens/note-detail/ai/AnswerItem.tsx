@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { getScriptStyle } from '../../../components/text-direction';
+import { useCompletionAnnouncement } from '../hooks/use-completion-announcement';
 import { AnswerBody, type AnswerBodyProps } from './AnswerBody';
 import { AnswerButtons } from './AnswerButtons';
-import { useCompletionAnnouncement } from './use-completion-announcement';
 
 interface AnswerItemProps extends AnswerBodyProps {
   /** That of the note's current transcript. */

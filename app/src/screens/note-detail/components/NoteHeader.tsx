@@ -13,7 +13,7 @@ import type { LocalNote } from '../../../database/types';
 import { useFormatters } from '../../../i18n/use-formatters';
 import { useIsShortScreen } from '../../../components/use-is-short-screen';
 import type { NoteSheetName } from '../sheets/NoteSheets';
-import { TagSummary } from './TagSummary';
+import { TagsButton } from './TagsButton';
 
 interface NoteHeaderProps {
   note: LocalNote;
@@ -77,7 +77,7 @@ export function NoteHeader({ note, onOpenSheet }: NoteHeaderProps): ReactElement
               <Icon icon={Link} color="muted-foreground" size={16} />
             </View>
           )}
-          <TagSummary tags={note.tags} onPress={() => onOpenSheet('tags')} />
+          <TagsButton tags={note.tags} onPress={() => onOpenSheet('tags')} />
           <Chip
             label={t('tags.short')}
             accessibilityLabel={t('tags.add')}

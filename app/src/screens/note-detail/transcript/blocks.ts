@@ -1,4 +1,5 @@
 import type { Bookmark } from '@sayline/contracts';
+import { findLastIndexAtMost } from '../../../binary-search';
 
 export interface TimedRow {
   index: number;
@@ -62,17 +63,7 @@ export function createParagraphBlocks(rows: readonly TimedRow[]): Block[] {
 
 /** The index of the last item that starts at or before `positionMs`; 0 when none does. */
 export function findIndexAt(items: readonly { startMs: number }[], positionMs: number): number {
-  let low = 0;
-  let high = items.length - 1;
-  while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
-    if ((items[middle]?.startMs ?? Infinity) <= positionMs) {
-      low = middle;
-    } else {
-      high = middle - 1;
-    }
-  }
-  return low;
+  return findLastIndexAtMost(items, item => item.startMs, positionMs);
 }
 
 /** Assigns each bookmark to the row that was being spoken at its position, by row index. */

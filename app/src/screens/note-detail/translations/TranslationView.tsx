@@ -6,7 +6,7 @@ import { RowGroup } from '../../../components/RowGroup';
 import { SwitchRow } from '../../../components/SwitchRow';
 import type { TranslationSummary } from '../../../database/types';
 import { useFormatters } from '../../../i18n/use-formatters';
-import { useCompletionAnnouncement } from '../ai/use-completion-announcement';
+import { useCompletionAnnouncement } from '../hooks/use-completion-announcement';
 import { TranslatedRows } from './TranslatedRows';
 import { TranslationStatus } from './TranslationStatus';
 

@@ -16,7 +16,7 @@ import { useTranslations } from '../../../database/hooks/use-library';
 import type { LocalNote } from '../../../database/types';
 import { useErrorMessage } from '../../../i18n/use-error-message';
 import { useFormatters } from '../../../i18n/use-formatters';
-import { useUnavailableReason } from '../ai/use-unavailable-reason';
+import { useUnavailableReason } from '../hooks/use-unavailable-reason';
 import { TranslationView } from './TranslationView';
 
 const TARGET_LANGUAGE_CODES = LANGUAGES.map(language => language.code);

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import type { NoteFilter } from '../hooks/use-note-filter';
+import type { NoteFilterState } from '../hooks/use-note-filter';
 
-export function NoMatches({ filter }: { filter: NoteFilter }): ReactElement {
+export function NoMatches({ filter }: { filter: NoteFilterState }): ReactElement {
   const { t } = useTranslation('notes');
   const query = filter.query.trim();
   const tagCount = filter.selectedTagIds.length;

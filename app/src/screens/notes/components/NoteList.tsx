@@ -7,7 +7,7 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { useRefreshControl } from '../../../components/use-refresh-control';
 import type { LocalNote } from '../../../database/types';
 import { useFormatters } from '../../../i18n/use-formatters';
-import type { NoteFilter } from '../hooks/use-note-filter';
+import type { NoteFilterState } from '../hooks/use-note-filter';
 import type { NoteListItem, NoteListState } from '../hooks/use-note-list';
 import { useToday } from '../hooks/use-today';
 import { NoteRow } from './NoteRow';
@@ -18,7 +18,7 @@ const CONTENT_POSITION = { disabled: true };
 
 interface NoteListProps {
   list: NoteListState;
-  filter: NoteFilter;
+  filter: NoteFilterState;
   header: ReactElement;
   /** Shown while there are no items. */
   placeholder: ReactElement;

@@ -3,10 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
-import type { NoteFilter } from '../hooks/use-note-filter';
+import type { NoteFilterState } from '../hooks/use-note-filter';
 import { EditTagsSheet } from './EditTagsSheet';
 
-export function TagFilter({ filter }: { filter: NoteFilter }): ReactElement {
+export function TagFilter({ filter }: { filter: NoteFilterState }): ReactElement {
   const { t } = useTranslation('notes');
   const { tags, selectedTagIds } = filter;
   const [isEditing, setIsEditing] = useState(false);

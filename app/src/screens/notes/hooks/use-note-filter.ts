@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTags } from '../../../database/hooks/use-library';
 import type { TagSummary } from '../../../database/types';
 
-export interface NoteFilter {
+export interface NoteFilterState {
   query: string;
   isSearching: boolean;
   /** True when a query or a tag narrows the list. */
@@ -17,7 +17,7 @@ export interface NoteFilter {
   clear(): void;
 }
 
-export function useNoteFilter(): NoteFilter {
+export function useNoteFilter(): NoteFilterState {
   const tags = useTags();
   const [query, setQuery] = useState('');
   const [chosenTagIds, setChosenTagIds] = useState<string[]>([]);

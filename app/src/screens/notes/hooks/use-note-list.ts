@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useNotes, useNoteSearch } from '../../../database/hooks/use-notes';
 import type { LocalNote, SearchResult } from '../../../database/types';
 import { useNetworkState, useSyncStatus } from '../../../session/use-session';
-import type { NoteFilter } from './use-note-filter';
+import type { NoteFilterState } from './use-note-filter';
 import { useStatusAnnouncements } from './use-status-announcements';
 
 export type NoteListItem = { key: string } & (
@@ -42,7 +42,11 @@ function listSearchResults(results: SearchResult[], hasMore: boolean): NoteListI
 }
 
 /** The user's own notes by day or, during a search, the matches including the team's notes. */
-export function useNoteList({ query, isSearching, selectedTagIds }: NoteFilter): NoteListState {
+export function useNoteList({
+  query,
+  isSearching,
+  selectedTagIds,
+}: NoteFilterState): NoteListState {
   const { notes, loadMore: loadMoreNotes } = useNotes({ scope: 'own', tagIds: selectedTagIds });
   const search = useNoteSearch({ query, scope: 'all', tagIds: selectedTagIds });
   const { results, hasMore } = search;

@@ -3,7 +3,7 @@ import type { StoreProduct } from '../../../services/purchases-service';
 import { useServices } from '../../../services/ServicesProvider';
 import { useNetworkState } from '../../../session/use-session';
 
-export interface StoreProducts {
+interface StoreProducts {
   products: StoreProduct[];
   isLoading: boolean;
   hasFailed: boolean;

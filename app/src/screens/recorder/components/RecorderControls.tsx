@@ -10,7 +10,7 @@ import { useRecorder, useRecorderState } from '../../../audio/use-recorder';
 import { joinClassNames } from '../../../components/class-names';
 import { Icon } from '../../../components/Icon';
 import { useToast } from '../../../components/ToastProvider';
-import { useErrorMessage } from '../../../i18n/use-error-message';
+import { useErrorToast } from '../../../components/use-error-toast';
 import { useServices } from '../../../services/ServicesProvider';
 import { useStartRecording } from '../hooks/use-start-recording';
 import { ControlButton } from './ControlButton';
@@ -19,7 +19,7 @@ export function RecorderControls({ isCompact }: { isCompact: boolean }): ReactEl
   const { t } = useTranslation('recorder');
   const { haptics } = useServices();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const recorder = useRecorder();
   const startRecording = useStartRecording();
   const status = useRecorderState(state => state.phase.status);
@@ -33,7 +33,7 @@ export function RecorderControls({ isCompact }: { isCompact: boolean }): ReactEl
       haptics.trigger('selection');
       showToast({ message: t('bookmarkAdded', { time: formatTimestamp(positionMs) }) });
     } catch (error) {
-      showToast({ message: getErrorMessage(error) });
+      showErrorToast(error);
     }
   }
 

@@ -5,7 +5,7 @@ import { useApi, useSyncStatus } from '../../../session/use-session';
 
 const POLL_INTERVAL_MS = 1000;
 
-export type LiveTextNotice = 'offline' | 'wifi' | 'out_of_minutes' | 'unavailable';
+type LiveTextNotice = 'offline' | 'wifi' | 'out_of_minutes' | 'unavailable';
 
 interface LiveTranscript {
   /** Oldest first. The last one may still change. */

@@ -5,13 +5,13 @@ import { TagLabel } from '../../../components/TagLabel';
 import { useTagLabels } from '../../../components/use-tag-labels';
 import type { LocalTag } from '../../../database/types';
 
-interface TagSummaryProps {
+interface TagsButtonProps {
   tags: readonly LocalTag[];
   onPress(): void;
 }
 
 /** The first tags on one line, and the number of the others. */
-export function TagSummary({ tags, onPress }: TagSummaryProps): ReactElement | null {
+export function TagsButton({ tags, onPress }: TagsButtonProps): ReactElement | null {
   const { t } = useTranslation('note');
   const labels = useTagLabels(tags);
 

@@ -1,7 +1,7 @@
 import type { LocalNote } from '../../../database/types';
 import { useNetworkState } from '../../../session/use-session';
 
-export type UnavailableReason = 'read_only' | 'transcript_pending' | 'transcript_empty' | 'offline';
+type UnavailableReason = 'read_only' | 'transcript_pending' | 'transcript_empty' | 'offline';
 
 /** Why no answer or translation can be requested for `note` now, or null when one can. */
 export function useUnavailableReason(note: LocalNote): UnavailableReason | null {
