@@ -1,10 +1,18 @@
 import { createSegmentFinder } from './find-in-segments';
 
+const findMatches = (texts, query) =>
+  createSegmentFinder(texts.map((text, index) => ({ index, text })))(query);
+
+/** For each match, its parts as `[segmentIndex, text]`. */
 function findParts(texts, query) {
-  const find = createSegmentFinder(texts.map((text, index) => ({ index, text })));
-  return find(query).map(({ parts }) =>
-    parts.map(part => [part.segmentIndex, texts[part.segmentIndex].slice(part.start, part.end)]),
-  );
+  const matches = findMatches(texts, query);
+  const parts = Array.from({ length: matches.count }, () => []);
+  texts.forEach((text, segmentIndex) => {
+    for (const { start, end, matchIndex } of matches.getRanges(segmentIndex)) {
+      parts[matchIndex].push([segmentIndex, text.slice(start, end)]);
+    }
+  });
+  return parts;
 }
 
 it('returns the matches in reading order', () => {
@@ -36,4 +44,20 @@ it('finds a Chinese word that a segment boundary divides', () => {
 
 it('finds nothing for a blank query', () => {
   expect(findParts(['Two words'], ' ')).toEqual([]);
+});
+
+it('highlights a character once when two matches fall in it', () => {
+  expect(findMatches(['Maß'], 's').getRanges(0)).toEqual([{ start: 2, end: 3, matchIndex: 0 }]);
+});
+
+it('finds the first match in or after a segment', () => {
+  const matches = findMatches(['Tea', 'Water', 'Tea, tea', 'Milk'], 'tea');
+
+  expect([0, 1, 2, 3].map(index => matches.findFirstMatchIndex(index))).toEqual([0, 1, 1, 3]);
+});
+
+it('names the segment in which each match begins', () => {
+  const matches = findMatches(['Water', 'Green', 'tea, green tea'], 'green tea');
+
+  expect([0, 1, 2].map(index => matches.getSegmentIndex(index))).toEqual([1, 2, undefined]);
 });

@@ -144,9 +144,12 @@ export function findFoldedRanges(foldedText: string, foldedQuery: string): TextR
   return ranges;
 }
 
+/** Two matches can fall in one character, as "s" does in "ß". */
+export function removeOverlaps<Range extends TextRange>(ranges: Range[]): Range[] {
+  return ranges.filter((range, index) => range.start >= (ranges[index - 1]?.end ?? 0));
+}
+
 /** The ranges of `text` that match `query`, ignoring case and accents. */
 export function findRanges(text: string, query: string): TextRange[] {
-  const ranges = unfoldRanges(text, findFoldedRanges(foldText(text), foldText(query)));
-  // Two matches can fall in one character, as "s" does in "ß".
-  return ranges.filter((range, index) => range.start >= (ranges[index - 1]?.end ?? 0));
+  return removeOverlaps(unfoldRanges(text, findFoldedRanges(foldText(text), foldText(query))));
 }

@@ -28,7 +28,7 @@ interface BlockListProps extends ListAccessories {
 export function BlockList({
   noteId,
   blocks,
-  findMatches: { activeMatch, activeMatchMs },
+  findMatches: { activeMatchIndex, activeMatchMs },
   renderBlock,
   header,
   footer,
@@ -45,18 +45,17 @@ export function BlockList({
     scroller.scrollToPosition(positionMs, false);
   });
   const isLoaded = initialPositionMs !== null;
-  const activeMatchOffset = activeMatch?.parts[0]?.start;
   useEffect(() => {
     if (isLoaded && activeMatchMs !== undefined) {
       showActiveMatch(activeMatchMs);
     }
-  }, [isLoaded, activeMatchMs, activeMatchOffset]);
+  }, [isLoaded, activeMatchMs, activeMatchIndex]);
 
   const showInitialPosition = useEffectEvent(() => {
     if (
       initialPositionMs &&
       isFollowing &&
-      !activeMatch &&
+      activeMatchMs === undefined &&
       !scroller.isPositionVisible(initialPositionMs)
     ) {
       scroller.scrollToPosition(initialPositionMs, false);
