@@ -20,7 +20,7 @@ it('leads back to the running recording from another tab', async () => {
   await startMinimizedRecording();
   await userEvent.press(screen.getByRole('tab', { name: 'Settings' }));
 
-  await pressButton('Open the recorder');
+  await userEvent.press(screen.getByHintText('Open the recorder'));
 
   expect(await screen.findByRole('button', { name: 'Stop' })).toBeEnabled();
   expect(screen.getByRole('timer')).toHaveTextContent('00:16');

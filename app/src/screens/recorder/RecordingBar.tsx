@@ -59,7 +59,7 @@ function ActiveRecordingBar({ phase }: { phase: ActivePhase }): ReactElement {
     <View className="flex-row items-center gap-1 border-t border-separator bg-card pr-2.5">
       <Pressable
         role="button"
-        aria-label={t('bar.open')}
+        accessibilityHint={t('bar.open')}
         onPress={() => navigation.navigate('Recorder')}
         className="min-h-14 flex-1 justify-center py-2 pl-4 active:opacity-60"
       >
