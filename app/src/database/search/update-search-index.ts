@@ -1,6 +1,6 @@
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { LocalDatabase, SqlDatabase } from '../local-database';
-import { notes, searchDocuments, searchQueue } from '../schema';
+import { notes, searchQueue } from '../schema';
 import { foldSegmentText } from './fold-text';
 import {
   deleteSearchDocuments,
