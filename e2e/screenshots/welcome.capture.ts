@@ -11,7 +11,7 @@ test('signing in', async ({ phone, page, server, user }) => {
   await phone.capture('Sign-in failed', t('welcome:signInFailed'));
 
   await phone.setScenario({ isOffline: false });
-  await phone.pressButton(t('welcome:signIn'));
+  await phone.pressButton(t('retry'));
   await phone.waitForText(t('notes:empty.title'));
   await page.route(`${server.baseUrl}/sync*`, async route => {
     const headers = { ...route.request().headers(), authorization: 'Bearer expired' };

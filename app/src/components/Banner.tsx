@@ -66,7 +66,7 @@ export function Banner({
             role="button"
             aria-label={action.label}
             onPress={() => action.onPress()}
-            className="-my-1.5 min-h-11 min-w-11 max-w-full justify-center px-2.5 active:opacity-60"
+            className="-my-1.5 min-h-11 min-w-11 max-w-full justify-center px-2.5 py-3 active:opacity-60"
           >
             <Text variant="caption" weight="bold" color={color} className="underline">
               {action.label}

@@ -138,6 +138,7 @@ function LanguageList({
     <View className="flex-1 gap-3 px-4">
       <SearchField label={t('languagePicker.search')} value={query} onChangeText={setQuery} />
       <BottomSheetFlatList
+        tabIndex={0}
         data={listedOptions}
         keyExtractor={(option: LanguageOption) => option.code}
         initialNumToRender={14}

@@ -30,7 +30,7 @@ const POINTS: Record<string, ModelPoint[]> = {
   ],
   action_items: [
     { text: 'Finish search before the beta', indexes: [2] },
-    { text: 'Send the invitations on Thursday evening', indexes: [4] },
+    { text: 'Send the beta invitations on Thursday evening', indexes: [4] },
     { text: 'Write the release notes today', indexes: [5] },
   ],
   key_points: [

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -47,13 +47,18 @@ export function NoteView(props: NoteViewProps): ReactElement {
   const isKeyboardVisible = useIsKeyboardVisible();
   const isTypingOnScreen = isKeyboardVisible && (isFinding || tab === 'ai');
   const isHeaderHidden = isHeaderCollapsed || isFinding || isTypingOnScreen;
+  // The presets and the composer leave a short screen no space for the header.
+  const lacksHeaderSpace = tab === 'ai' && isShortScreen;
   useNoteTrack(note, initialPositionMs);
+
+  useEffect(() => {
+    viewStore.setState({ isHeaderCollapsed: lacksHeaderSpace });
+  }, [viewStore, lacksHeaderSpace]);
 
   function selectTab(nextTab: TabName): void {
     setTab(nextTab);
     viewStore.setState(({ findRequest }) => ({
-      // The presets and the composer leave a short screen no room for the header.
-      isHeaderCollapsed: nextTab === 'ai' && isShortScreen,
+      isHeaderCollapsed: false,
       findRequest: nextTab === 'ai' ? null : findRequest,
     }));
   }

@@ -8,7 +8,7 @@ export const errorsMessages: typeof englishMessages = {
     'Sayline konnte die Antwort nicht lesen. Prüfe dein Netz oder aktualisiere die App.',
   recording_in_progress: 'Beende zuerst die laufende Aufnahme.',
   invalid_request: 'Sayline konnte das nicht annehmen. Prüfe deine Eingabe und versuche es erneut.',
-  unauthenticated: 'Bitte melde dich erneut an. Deine Notizen sind auf diesem Gerät sicher.',
+  unauthenticated: 'Bitte melde dich erneut an. Deine Notizen sind auf diesem Handy sicher.',
   invalid_id_token: 'Google konnte deine Anmeldung nicht bestätigen. Bitte versuche es erneut.',
   usage_limit_exceeded: 'Dafür reichen deine Minuten in diesem Monat nicht mehr.',
   plan_required: 'Dafür brauchst du den Teams-Tarif.',

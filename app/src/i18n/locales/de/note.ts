@@ -86,7 +86,7 @@ export const noteMessages: typeof englishMessages = {
     add: 'Lesezeichen setzen',
     remove: 'Lesezeichen entfernen',
     removeAt: 'Lesezeichen bei {{time}} entfernen',
-    playAt: 'Ab Lesezeichen bei {{time}} abspielen',
+    playAt: 'Abspielen ab Lesezeichen bei {{time}}',
     marked: '(mit Lesezeichen)',
     added: 'Lesezeichen gesetzt',
     removed: 'Lesezeichen entfernt',

@@ -35,7 +35,7 @@ export const notesMessages: typeof englishMessages = {
   },
   unreachable: {
     title: 'Sayline ist nicht erreichbar.',
-    message: 'Deine Notizen sind auf diesem Gerät sicher.',
+    message: 'Deine Notizen sind auf diesem Handy sicher.',
   },
   search: {
     label: 'Notizen durchsuchen',
@@ -77,7 +77,7 @@ export const notesMessages: typeof englishMessages = {
   deletion: {
     title: 'Diese Notiz löschen?',
     message:
-      '„{{title}}“ wird auf all deinen Geräten gelöscht, samt Audio, Transkript, Übersetzungen, KI-Antworten und öffentlichem Link.',
+      '„{{title}}“ wird auf all deinen Handys gelöscht, samt Audio, Transkript, Übersetzungen, KI-Antworten und öffentlichem Link.',
     offlineLink: 'Der Link funktioniert weiter, bis dieses Handy wieder online ist.',
     confirm: 'Notiz löschen',
     deleted: 'Notiz gelöscht',

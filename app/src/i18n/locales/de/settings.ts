@@ -7,7 +7,7 @@ export const settingsMessages: typeof englishMessages = {
     usage: '{{used, number}} von {{limit, number}} Minuten',
     resets: 'Neu ab {{date}}',
   },
-  sections: { recording: 'Aufnahme', phone: 'Dieses Telefon' },
+  sections: { recording: 'Aufnahme', phone: 'Dieses Handy' },
   language: {
     label: 'Sprache',
     description: 'Für neue Aufnahmen und Importe. Du kannst sie für jede Notiz ändern.',
@@ -38,11 +38,11 @@ export const settingsMessages: typeof englishMessages = {
   wifiOnly: 'Nur im WLAN hochladen',
   storage: {
     label: 'Speicher',
-    description: 'Audio, das Sayline auf diesem Telefon aufbewahrt.',
+    description: 'Audio, das Sayline auf diesem Handy aufbewahrt.',
     removable: 'Hochgeladene Kopien',
-    required: 'Nur auf diesem Telefon',
+    required: 'Nur auf diesem Handy',
     explanation:
-      'Hochgeladenes Audio wird beim Abspielen neu geladen. Audio, das nur auf diesem Telefon liegt, wird nie entfernt.',
+      'Hochgeladenes Audio wird beim Abspielen neu geladen. Audio, das nur auf diesem Handy liegt, wird nie entfernt.',
     remove: 'Kopien entfernen',
     confirmTitle: '{{size}} freigeben?',
     confirmMessage:
@@ -54,13 +54,13 @@ export const settingsMessages: typeof englishMessages = {
     label: 'Abmelden',
     title: 'Abmelden?',
     message:
-      'Deine Notizen werden von diesem Telefon entfernt. Nach der nächsten Anmeldung sind sie wieder da.',
+      'Deine Notizen werden von diesem Handy entfernt. Nach der nächsten Anmeldung sind sie wieder da.',
     unsentRecordings_one:
-      '{{count, number}} Aufnahme ist noch nicht hochgeladen. Sie bleibt sicher auf diesem Telefon und wird hochgeladen, wenn du dich wieder mit {{email}} anmeldest.',
+      '{{count, number}} Aufnahme ist noch nicht hochgeladen. Sie bleibt sicher auf diesem Handy und wird hochgeladen, wenn du dich wieder mit {{email}} anmeldest.',
     unsentRecordings_other:
-      '{{count, number}} Aufnahmen sind noch nicht hochgeladen. Sie bleiben sicher auf diesem Telefon und werden hochgeladen, wenn du dich wieder mit {{email}} anmeldest.',
+      '{{count, number}} Aufnahmen sind noch nicht hochgeladen. Sie bleiben sicher auf diesem Handy und werden hochgeladen, wenn du dich wieder mit {{email}} anmeldest.',
     unsentChanges:
-      'Deine letzten Änderungen sind noch nicht gesendet. Sie bleiben sicher auf diesem Telefon und werden gesendet, wenn du dich wieder mit {{email}} anmeldest.',
+      'Deine letzten Änderungen sind noch nicht gesendet. Sie bleiben sicher auf diesem Handy und werden gesendet, wenn du dich wieder mit {{email}} anmeldest.',
   },
   deleteAccount: {
     label: 'Konto löschen',

@@ -5,7 +5,7 @@ export const welcomeMessages: typeof englishMessages = {
   description: 'Sayline macht aus Aufnahmen Transkripte, Zusammenfassungen und Übersetzungen.',
   expiredHeadline: 'Erneut anmelden',
   expiredDescription:
-    'Deine Sitzung ist abgelaufen. Deine Notizen sind auf diesem Gerät sicher und werden nach der Anmeldung synchronisiert.',
+    'Deine Sitzung ist abgelaufen. Deine Notizen sind auf diesem Handy sicher und werden nach der Anmeldung synchronisiert.',
   illustration: {
     spoken: 'Wir starten die Beta am Freitag',
     upcoming: 'und verschicken die Einladungen am Tag davor.',

@@ -35,12 +35,19 @@ export function VocabularyEditor({ vocabulary, draftRef }: VocabularyEditorProps
     setError(getErrorMessage(saveError));
   }
 
+  /** Keeps the text when the user has typed on during the save. */
+  function clearSubmittedText(): void {
+    if (draftRef.current === text) {
+      changeText('');
+    }
+  }
+
   function submitText(): void {
     const result = addTerms(vocabulary, text);
     if ('error' in result) {
       setError(t(`vocabulary.${result.error}`, LIMITS));
     } else {
-      updateSettings(result).then(() => changeText(''), showSaveError);
+      updateSettings(result).then(clearSubmittedText, showSaveError);
     }
   }
 
