@@ -47,8 +47,8 @@ export function NoteView(props: NoteViewProps): ReactElement {
   const isKeyboardVisible = useIsKeyboardVisible();
   const isTypingOnScreen = isKeyboardVisible && (isFinding || tab === 'ai');
   const isHeaderHidden = isHeaderCollapsed || isFinding || isTypingOnScreen;
-  // The presets and the composer leave a short screen no space for the header.
-  const lacksHeaderSpace = tab === 'ai' && isShortScreen;
+  // The controls of these two tabs leave a short screen no space for the header.
+  const lacksHeaderSpace = (tab === 'ai' || tab === 'translations') && isShortScreen;
   useNoteTrack(note, initialPositionMs);
 
   useEffect(() => {

@@ -90,7 +90,7 @@ export const recorderMessages: typeof englishMessages = {
       recovered: 'Sayline wurde während der Aufnahme beendet. Alles bis dahin ist gespeichert.',
     },
     openNote: 'Notiz öffnen',
-    recordAgain: 'Neue Aufnahme starten',
+    recordAgain: 'Neue Aufnahme',
   },
   denied: {
     title: 'Mikrofon erlauben',

@@ -14,7 +14,7 @@ export const settingsMessages: typeof englishMessages = {
   },
   mode: {
     label: 'Modus',
-    quick: 'Schnell',
+    quick: 'Kurz',
     quickDescription: 'Bis zu {{minutes, number}} Minuten',
     meeting: 'Meeting',
     meetingDescription: 'Bis zu {{hours, number}} Stunden, Display bleibt an',
