@@ -1,7 +1,8 @@
 import { getAdtsDurationMs, scanAdtsFrames } from '@sayline/contracts';
-import { and, desc, eq, gte, lte } from 'drizzle-orm';
+import { and, desc, eq, gte, lte, sql } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import type { Queryable } from '../database/database';
+import { definePreparedQuery } from '../database/prepared-query';
 import type { NoteRow } from '../database/schema/notes';
 import { audioParts, type AudioPartRow } from '../database/schema/transcription';
 import { findLastPart, readUploadedBytes } from './audio-parts';
@@ -69,6 +70,7 @@ export async function decodeAdtsRanges(
     );
     return {
       frames: Buffer.concat(clipFrames.map(frame => frame.bytes)),
+      isMono: clipFrames.every(frame => frame.channelCount === 1),
       offsetMs: Math.max(0, startMs - (clipFrames[0]?.startMs ?? 0)),
       durationMs,
     };
@@ -82,7 +84,7 @@ async function readFrames(
   noteId: string,
   startMs: number,
   endMs: number,
-): Promise<{ startMs: number; bytes: Buffer }[]> {
+): Promise<{ startMs: number; channelCount: number; bytes: Buffer }[]> {
   const first = await findPositionBefore(context.database, noteId, startMs);
   const last =
     (await findPositionAfter(context.database, noteId, endMs)) ??
@@ -97,35 +99,54 @@ async function readFrames(
     positionMs += getAdtsDurationMs([frame]);
     return {
       startMs: frameStartMs,
+      channelCount: frame.channelCount,
       bytes: bytes.subarray(frame.byteOffset, frame.byteOffset + frame.frameByteCount),
     };
   });
 }
+
+const selectPartBefore = definePreparedQuery('select_part_before', database =>
+  database
+    .select()
+    .from(audioParts)
+    .where(
+      and(
+        eq(audioParts.noteId, sql.placeholder('noteId')),
+        lte(audioParts.adtsDurationMs, sql.placeholder('timeMs')),
+      ),
+    )
+    .orderBy(desc(audioParts.adtsDurationMs))
+    .limit(1),
+);
 
 async function findPositionBefore(
   database: Queryable,
   noteId: string,
   timeMs: number,
 ): Promise<AdtsPosition> {
-  const [part] = await database
-    .select()
-    .from(audioParts)
-    .where(and(eq(audioParts.noteId, noteId), lte(audioParts.adtsDurationMs, timeMs)))
-    .orderBy(desc(audioParts.adtsDurationMs))
-    .limit(1);
+  const [part] = await selectPartBefore(database, { noteId, timeMs });
   return part ?? FILE_START;
 }
+
+const selectPartAfter = definePreparedQuery('select_part_after', database =>
+  database
+    .select()
+    .from(audioParts)
+    .where(
+      and(
+        eq(audioParts.noteId, sql.placeholder('noteId')),
+        gte(audioParts.adtsDurationMs, sql.placeholder('timeMs')),
+      ),
+    )
+    .orderBy(audioParts.adtsDurationMs)
+    .limit(1),
+);
 
 async function findPositionAfter(
   database: Queryable,
   noteId: string,
   timeMs: number,
 ): Promise<AdtsPosition | undefined> {
-  const [part] = await database
-    .select()
-    .from(audioParts)
-    .where(and(eq(audioParts.noteId, noteId), gte(audioParts.adtsDurationMs, timeMs)))
-    .orderBy(audioParts.adtsDurationMs)
-    .limit(1);
+  const [part] = await selectPartAfter(database, { noteId, timeMs });
   return part;
 }

@@ -32,22 +32,30 @@ export async function findLastPart(
   return part;
 }
 
+const selectPartsInRange = definePreparedQuery('select_parts_in_range', database => {
+  const isOfNote = eq(audioParts.noteId, sql.placeholder('noteId'));
+  const firstOffset = sql`(select max(${audioParts.byteOffset}) from ${audioParts}
+    where ${isOfNote} and ${audioParts.byteOffset} <= ${sql.placeholder('start')})`;
+  return database
+    .select()
+    .from(audioParts)
+    .where(
+      and(
+        isOfNote,
+        gte(audioParts.byteOffset, firstOffset),
+        lte(audioParts.byteOffset, sql.placeholder('end')),
+      ),
+    )
+    .orderBy(audioParts.byteOffset);
+});
+
 /** Yields `range` of the uploaded bytes. Reads only the parts that the range touches. */
 export async function* readUploadedBytes(
   { database, storage }: ServerContext,
   noteId: string,
   range: ByteRange,
 ): AsyncGenerator<Buffer> {
-  const isOfNote = eq(audioParts.noteId, noteId);
-  const firstOffset = sql`(select max(${audioParts.byteOffset}) from ${audioParts}
-    where ${isOfNote} and ${audioParts.byteOffset} <= ${range.start})`;
-  const parts = await database
-    .select()
-    .from(audioParts)
-    .where(
-      and(isOfNote, gte(audioParts.byteOffset, firstOffset), lte(audioParts.byteOffset, range.end)),
-    )
-    .orderBy(audioParts.byteOffset);
+  const parts = await selectPartsInRange(database, { noteId, ...range });
 
   let position = range.start;
   for (const { objectKey, byteOffset, byteCount } of parts) {

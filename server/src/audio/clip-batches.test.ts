@@ -5,7 +5,7 @@ import { decodeAdtsClip } from './clip-batches';
 
 async function createClip(language) {
   const { samples } = generateToneSpeech({ durationSec: 2, language });
-  return { frames: await encodeAudio(samples, 'aac'), offsetMs: 0, durationMs: 2000 };
+  return { frames: await encodeAudio(samples, 'aac'), isMono: true, offsetMs: 0, durationMs: 2000 };
 }
 
 const english = await createClip('en');

@@ -26,6 +26,7 @@ const DECODER_ARGUMENTS = ['-max_error_rate', '1'];
 /** Whole ADTS frames, of which `durationMs` from `offsetMs` on are needed. */
 export interface AdtsClip {
   frames: Uint8Array;
+  isMono: boolean;
   offsetMs: number;
   durationMs: number;
 }
@@ -65,7 +66,10 @@ function decodeFile(
 ): AsyncGenerator<Buffer> {
   return streamFfmpeg({
     inputPaths: [filePath],
-    outputArguments: [...DECODER_ARGUMENTS, ...buildOutputArguments(0, sampleRate, 'pipe:1')],
+    outputArguments: [
+      ...DECODER_ARGUMENTS,
+      ...buildOutputArguments(0, CHANNEL_COUNT, sampleRate, 'pipe:1'),
+    ],
     timeoutMs: FILE_TIMEOUT_MS,
     ...options,
   });
@@ -102,6 +106,7 @@ export function decodeAdtsClips(clips: readonly AdtsClip[]): Promise<Int16Array[
   return withTemporaryDirectory(async directory => {
     const tasks = clips.map((clip, index) => ({
       ...clip,
+      channelCount: clip.isMono ? 1 : CHANNEL_COUNT,
       inputPath: join(directory, `${index}.aac`),
       outputPath: join(directory, `${index}.pcm`),
     }));
@@ -112,25 +117,31 @@ export function decodeAdtsClips(clips: readonly AdtsClip[]): Promise<Int16Array[
       outputArguments: [
         ...DECODER_ARGUMENTS,
         ...tasks.flatMap((task, index) =>
-          buildOutputArguments(index, SAMPLE_RATE, task.outputPath),
+          buildOutputArguments(index, task.channelCount, SAMPLE_RATE, task.outputPath),
         ),
       ],
       timeoutMs: CLIPS_TIMEOUT_MS,
     });
 
     const results: Int16Array[] = [];
-    for (const { outputPath, offsetMs, durationMs } of tasks) {
-      const start = Math.round(offsetMs * SAMPLES_PER_MS) * CHANNEL_COUNT * BYTES_PER_SAMPLE;
-      const bytes = (await readFile(outputPath)).subarray(start, start + durationMs * BYTES_PER_MS);
-      results.push(mixToMono(convertBytesToSamples(bytes)));
+    for (const { outputPath, isMono, channelCount, offsetMs, durationMs } of tasks) {
+      const start = Math.round(offsetMs * SAMPLES_PER_MS) * channelCount;
+      const end = start + durationMs * SAMPLES_PER_MS * channelCount;
+      const samples = convertBytesToSamples(await readFile(outputPath)).subarray(start, end);
+      results.push(isMono ? samples : mixToMono(samples));
     }
     return results;
   });
 }
 
-function buildOutputArguments(inputIndex: number, sampleRate: number, output: string): string[] {
+function buildOutputArguments(
+  inputIndex: number,
+  channelCount: number,
+  sampleRate: number,
+  output: string,
+): string[] {
   return [
-    ...['-map', `${inputIndex}:a:0`, '-ac', String(CHANNEL_COUNT), '-ar', String(sampleRate)],
+    ...['-map', `${inputIndex}:a:0`, '-ac', String(channelCount), '-ar', String(sampleRate)],
     ...['-flush_packets', '0', '-f', 's16le', output],
   ];
 }

@@ -30,6 +30,8 @@ function buildArguments({ inputPaths, inputFormat, outputArguments }: FfmpegComm
   const inputArguments = inputPaths.flatMap(inputPath => [
     ...['-protocol_whitelist', 'file', '-format_whitelist', FORMAT_WHITELIST],
     ...(inputFormat ? ['-f', inputFormat] : []),
+    // By default each of several inputs gets a thread, which costs more than decoding a short clip.
+    ...(inputPaths.length > 1 ? ['-thread_queue_size', '0'] : []),
     ...['-i', inputPath],
   ]);
   return ['-v', 'error', ...inputArguments, ...outputArguments];

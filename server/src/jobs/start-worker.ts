@@ -12,7 +12,8 @@ const PLAYBACK_CONCURRENCY = 2;
 const GENERAL_CONCURRENCY = 8;
 /** Language jobs take turns per request, so with spare slots a short job passes the long ones. */
 const LANGUAGE_SPARE_JOB_COUNT = 20;
-const POLL_INTERVAL_MS = 1000;
+/** Every idle slot polls. Only retries and delayed jobs wait for that: a new job is notified. */
+const POLL_INTERVAL_MS = 3000;
 /** After this time, a shutdown aborts the jobs that are still running, and they are retried. */
 const DRAIN_TIMEOUT_MS = 20_000;
 /** Each runner holds one connection for LISTEN; the others fetch and complete jobs. */

@@ -8,6 +8,9 @@ import { ObjectNotFoundError, type ByteRange, type ObjectStorage } from './objec
 
 const TEMPORARY_EXTENSION = '.tmp';
 
+/** Each read is a round trip to the thread pool, and the default size is 64 KiB. */
+const READ_BYTE_COUNT = 512 * 1024;
+
 function isMissingPathError(error: unknown): boolean {
   return (error as NodeJS.ErrnoException).code === 'ENOENT';
 }
@@ -39,7 +42,7 @@ export class DiskStorage implements ObjectStorage {
   async readObject(key: string, range?: ByteRange): Promise<Readable> {
     try {
       const handle = await open(this.getPath(key));
-      return handle.createReadStream(range);
+      return handle.createReadStream({ ...range, highWaterMark: READ_BYTE_COUNT });
     } catch (error) {
       throw isMissingPathError(error) ? new ObjectNotFoundError(key) : error;
     }

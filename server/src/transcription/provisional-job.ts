@@ -1,6 +1,7 @@
-import { and, eq, gte, isNull } from 'drizzle-orm';
+import { and, eq, gte, isNull, sql } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import type { Transaction } from '../database/database';
+import { definePreparedQuery } from '../database/prepared-query';
 import { users } from '../database/schema/accounts';
 import { notes } from '../database/schema/notes';
 import {
@@ -85,16 +86,22 @@ export async function requestProvisionalText(
   }
 }
 
-async function recognizeUnfinishedChunk(
-  context: ServerContext,
-  { runId }: RunKey,
-): Promise<ChunkWords | null> {
-  const [row] = await context.database
+const selectLiveRun = definePreparedQuery('select_live_run', database =>
+  database
     .select({ run: transcriptionRuns, vocabulary: users.vocabulary })
     .from(transcriptionRuns)
     .innerJoin(notes, eq(notes.id, transcriptionRuns.noteId))
     .innerJoin(users, eq(users.id, notes.ownerId))
-    .where(and(eq(transcriptionRuns.id, runId), eq(notes.isAudioComplete, false)));
+    .where(
+      and(eq(transcriptionRuns.id, sql.placeholder('runId')), eq(notes.isAudioComplete, false)),
+    ),
+);
+
+async function recognizeUnfinishedChunk(
+  context: ServerContext,
+  { runId }: RunKey,
+): Promise<ChunkWords | null> {
+  const [row] = await selectLiveRun(context.database, { runId });
   if (!row) {
     return null;
   }
