@@ -61,7 +61,7 @@ test('row actions', async ({ phone, page, user, library }) => {
   await phone.pressButton(t('save'));
   await phone.capture('Title too long', t('textPrompt.tooLong', { count: 120 }));
 
-  await phone.pressButton(t('close'));
+  await phone.pressButton(t('common:close'));
   await phone.capture('Unsaved title', t('textPrompt.discardTitle'));
 
   await phone.pressButton(t('textPrompt.discard'));

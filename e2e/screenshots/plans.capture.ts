@@ -15,6 +15,13 @@ test('buying', async ({ phone, user }) => {
   await phone.pressButton(purchaseLabel);
   await phone.capture('Purchase failed', t('plans:notices.failed'));
 
+  await phone.setScenario({ purchaseOutcome: 'cancelled' });
+  await phone.pressButton(purchaseLabel);
+  await phone.capture('Purchase cancelled', t('plans:notices.cancelled'));
+
+  await phone.pressButton(t('plans:restore'));
+  await phone.capture('Nothing to restore', t('plans:notices.nothing_to_restore'));
+
   await phone.setScenario({ purchaseOutcome: 'pending' });
   await phone.pressButton(purchaseLabel);
   await phone.capture('Purchase pending', t('plans:notices.pending'));

@@ -59,7 +59,7 @@ export class CapturingPhone extends Phone {
   async closeSheet(): Promise<void> {
     await this.page
       .getByRole('dialog')
-      .getByRole('button', { name: t('close'), exact: true })
+      .getByRole('button', { name: t('common:close'), exact: true })
       .click();
     await expect(this.page.locator('[role=dialog]')).toHaveCount(0);
   }
