@@ -4,7 +4,9 @@ import { waitUntil } from '@sayline/dev/testing/cluster/wait-until';
 
 export interface Resumption {
   durationMs: number;
-  /** The jobs that resumed last, and whether they were still locked just before. */
+  /** The part of `durationMs` until the last job was unlocked. The rest is its wait for a slot. */
+  lockedMs: number;
+  /** The jobs that resumed last. */
   lastJobs: Record<string, unknown>[];
 }
 
@@ -14,6 +16,7 @@ export async function measureResumption(database: Database): Promise<Resumption>
   const { rows: lockedJobs } = await database.execute(sql`
     select id, attempts, run_at, now() as killed_at
     from graphile_worker.jobs where locked_at is not null`);
+  let lockedMs = 0;
   let lastJobs: Resumption['lastJobs'] = [];
   // Taking a job raises `attempts`, and a failure moves `run_at`; unlocking changes neither. A job
   // with a later heartbeat belongs to the surviving worker.
@@ -26,10 +29,11 @@ export async function measureResumption(database: Database): Promise<Resumption>
       where attempts < max_attempts and not exists (
         select 1 from job_heartbeats
         where job_id = id and job_heartbeats.updated_at > killed_at + interval '1 second')`);
+    lockedMs = rows.some(job => job.is_locked) ? performance.now() - startTimeMs : lockedMs;
     lastJobs = rows.length > 0 ? rows : lastJobs;
     return rows.length === 0;
   });
-  return { durationMs: performance.now() - startTimeMs, lastJobs };
+  return { durationMs: performance.now() - startTimeMs, lockedMs, lastJobs };
 }
 
 /** Makes the retries due that wait for their backoff. Locked jobs stay locked. */
