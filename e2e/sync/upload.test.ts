@@ -118,7 +118,7 @@ it('holds a note over the limit in draft, and transcribes it after an upgrade', 
   await vi.waitUntil(async () => isNoteHeld(await phone.getNote(noteId)), WAIT_OPTIONS);
 
   await server.signIn({ email: user.email, plan: 'solo' });
-  await phone.sync.runOnlineAction('getAccount', {});
+  await phone.sync.refresh();
 
   await waitForNote(phone, noteId, { status: 'done', errorCode: null });
 });
