@@ -3,17 +3,19 @@ import { ignoreAudioError } from './audio-error';
 import { decodeAdtsClips, type AdtsClip } from './decode-audio';
 
 /** Starting ffmpeg costs as much CPU as decoding about ten clips. */
-const MIN_BATCH_INTERVAL_MS = 300;
+const BATCH_INTERVAL_MS = 250;
+/** After an idle time, this many further batches start without that interval. */
+const BURST_BATCH_COUNT = 3;
 const MAX_BATCH_CLIP_COUNT = 20;
 
-let lastBatchTimeMs = -Infinity;
+let nextBatchTimeMs = -Infinity;
 
+/** A token bucket. */
 function scheduleBatch(dispatch: () => void): void {
-  const delayMs = Math.max(0, lastBatchTimeMs + MIN_BATCH_INTERVAL_MS - performance.now());
-  setTimeout(() => {
-    lastBatchTimeMs = performance.now();
-    dispatch();
-  }, delayMs);
+  const nowMs = performance.now();
+  const startTimeMs = Math.max(nextBatchTimeMs, nowMs - BURST_BATCH_COUNT * BATCH_INTERVAL_MS);
+  nextBatchTimeMs = startTimeMs + BATCH_INTERVAL_MS;
+  setTimeout(dispatch, Math.max(0, startTimeMs - nowMs));
 }
 
 /** An undecodable clip gives no samples, so that it does not cost the transcript of the others. */
