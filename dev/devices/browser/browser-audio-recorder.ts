@@ -92,9 +92,6 @@ export class BrowserAudioRecorder extends ScenarioAudioRecorder {
 
   protected async openMicrophone(path: string): Promise<void> {
     const writer = await openAdtsWriter(this.fileStore, path);
-    const stream = await navigator.mediaDevices.getUserMedia({
-      audio: { autoGainControl: false, echoCancellation: false, noiseSuppression: false },
-    });
     const context = new AudioContext({ sampleRate: SAMPLE_RATE });
     await context.audioWorklet.addModule(new URL('./pcm-capture-worklet.js', import.meta.url));
     const capture = new AudioWorkletNode(context, 'pcm-capture', {
@@ -110,6 +107,10 @@ export class BrowserAudioRecorder extends ScenarioAudioRecorder {
       const positionMs = (sampleCount * 1000) / SAMPLE_RATE;
       this.emit({ type: 'progress', positionMs, levelDb: getPeakLevelDb(samples) });
     };
+    // The microphone opens last, because what it hears before it is connected is lost.
+    const stream = await navigator.mediaDevices.getUserMedia({
+      audio: { autoGainControl: false, echoCancellation: false, noiseSuppression: false },
+    });
     context.createMediaStreamSource(stream).connect(capture);
 
     this.closeCapture = async () => {
