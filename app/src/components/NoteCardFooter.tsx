@@ -17,9 +17,7 @@ export function NoteCardFooter({ metadata, children }: NoteCardFooterProps): Rea
         {metadata.summary}
       </Text>
       {metadata.tagLabels.map((label, index) => (
-        <View key={index} className="max-w-[40%]">
-          <TagLabel label={label} />
-        </View>
+        <TagLabel key={index} label={label} />
       ))}
       <View className="ml-auto max-w-full">{children}</View>
     </View>
