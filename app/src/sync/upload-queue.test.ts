@@ -247,3 +247,15 @@ it('does not let a late response overwrite a newer pulled note', async () => {
 
   expect((await context.getNote(noteId)).status).toBe('done');
 });
+
+it('does not show a note as done before its segments have been pulled', async () => {
+  const context = await openQueue();
+  const noteId = await importTestAudio(context, new Uint8Array(5));
+  context.transcribe.mockReturnValue({
+    note: buildNote({ id: noteId, audioByteCount: 5, status: 'done', segmentCount: 3 }),
+  });
+
+  await context.run();
+
+  expect(await context.getNote(noteId)).toMatchObject({ status: 'transcribing' });
+});

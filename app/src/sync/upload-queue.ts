@@ -4,7 +4,12 @@ import { ApiError, getErrorCode, getRefusalCode } from '../api/api-error';
 import type { SqlDatabase } from '../database/local-database';
 import { applyServerDeletion } from '../database/remove-note';
 import { notes, type NoteRow } from '../database/schema';
-import { isUploadTruncated, updateNoteRow, type NoteRowUpdate } from '../database/tables/notes';
+import {
+  getNoteRow,
+  isUploadTruncated,
+  updateNoteRow,
+  type NoteRowUpdate,
+} from '../database/tables/notes';
 import { getSyncCursor } from './pull-changes';
 import { saveAudioAsNewNote } from './save-audio-as-new-note';
 import { storeResponse } from './store-response';
@@ -163,7 +168,10 @@ export class UploadQueue {
     });
     await database.write(async tx => {
       await updateNoteRow(tx, row.id, { uploadState: null });
-      await storeResponse(tx, this.context, cursor, [{ type: 'note', note }]);
+      // The answer to a repeated request can be `done`, but only a pull brings the segments.
+      const isPulled = (await getNoteRow(tx.db, row.id))?.serverNote.status === 'done';
+      const status = note.status === 'done' && !isPulled ? 'transcribing' : note.status;
+      await storeResponse(tx, this.context, cursor, [{ type: 'note', note: { ...note, status } }]);
     });
     this.options.onTranscriptionAnswered();
   }

@@ -1,5 +1,6 @@
 import { insertDoneNote } from '@sayline/dev/server/insert-done-note';
 import { setUpTestServer } from '@sayline/dev/testing/server/set-up-test-server';
+import { sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { runTransaction } from '../database/database';
 import { updateNote } from '../notes/update-note';
@@ -89,4 +90,28 @@ it('delivers a change that commits after a later transaction has started', async
 
   const changes = [...changesBeforeCommit, ...(await user.pullChanges())];
   expect(changes.map(change => change.note.title).sort()).toEqual(['Fast', 'Slow']);
+});
+
+it('holds back a note that gains segments while the page is being loaded', async () => {
+  const { user, noteId } = await createUserWithSegments(0);
+  const { database } = server.context;
+  const waitingLocks = sql`select 1 from pg_locks where relation = 'notes'::regclass and not granted
+    and database = (select oid from pg_database where datname = current_database())`;
+  let page;
+
+  await runTransaction(database, async transaction => {
+    await transaction.execute(sql`lock table notes`);
+    page = user.call('getChanges');
+    await expect
+      .poll(async () => (await database.execute(waitingLocks)).rowCount, { timeout: 30_000 })
+      .toBeGreaterThan(0);
+    await updateNote(
+      transaction,
+      noteId,
+      { segmentCount: 1 },
+      { segmentRange: { start: 0, end: 1 } },
+    );
+  });
+
+  expect(await page).toMatchObject({ changes: [], hasMore: true });
 });

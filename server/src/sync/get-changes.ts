@@ -1,3 +1,4 @@
+import type { SyncChange } from '@sayline/contracts';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { getAccount } from '../accounts/get-account';
 import { definePreparedQuery } from '../database/prepared-query';
@@ -38,15 +39,30 @@ function selectPageRows(rows: SyncChangeRow[]): SyncChangeRow[] {
   });
 }
 
+/**
+ * A note that changed while the page was loaded can be ahead of the page's segments. It is left to
+ * a later page, where it follows them.
+ */
+function omitNewerNotes(changes: SyncChange[], laterRows: SyncChangeRow[]): SyncChange[] {
+  const laterNoteRows = laterRows.filter(row => row.entityType === 'note');
+  const laterIds = new Set(laterNoteRows.map(row => row.entityId));
+  return changes.filter(change => change.type !== 'note' || !laterIds.has(change.note.id));
+}
+
 export const getChanges: RouteHandler<'getChanges'> = async (context, { user, query }) => {
-  const cursor = Number(query.cursor ?? 0);
-  const rows = await selectChanges(context.database, { userId: user.id, cursor });
-  const pageRows = selectPageRows(rows);
-  const changes = await loadChanges(context, user.id, pageRows);
+  const { database } = context;
+  const startCursor = Number(query.cursor ?? 0);
+  const rows = selectPageRows(
+    await selectChanges(database, { userId: user.id, cursor: startCursor }),
+  );
+  const changes = await loadChanges(context, user.id, rows);
+  const cursor = rows.at(-1)?.version ?? startCursor;
+  const laterRows =
+    rows.length > 0 ? await selectChanges(database, { userId: user.id, cursor }) : [];
   return {
-    changes,
-    cursor: String(pageRows.at(-1)?.version ?? cursor),
-    hasMore: pageRows.length < rows.length,
+    changes: omitNewerNotes(changes, laterRows),
+    cursor: String(cursor),
+    hasMore: laterRows.length > 0,
     account: await getAccount(context, user),
   };
 };
