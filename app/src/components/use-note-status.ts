@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useRecorderState } from '../audio/use-recorder';
 import { isNoteHeld } from '../database/local-note';
 import type { LocalNote } from '../database/types';
 import { useFormatters } from '../i18n/use-formatters';
@@ -16,6 +17,9 @@ export function useNoteStatus(note: LocalNote): NoteStatusDisplay {
   const { t } = useTranslation('notes');
   const { formatPercent } = useFormatters();
   const { uploadWaitReason } = useSyncStatus();
+  const isPaused = useRecorderState(
+    ({ phase }) => phase.status === 'paused' && phase.noteId === note.id,
+  );
 
   function describeProgress(
     key: 'uploading' | 'transcribing',
@@ -25,6 +29,9 @@ export function useNoteStatus(note: LocalNote): NoteStatusDisplay {
     return { label, tone: 'active', progress };
   }
 
+  if (isPaused) {
+    return { label: t('status.paused'), tone: 'warning' };
+  }
   if (note.isRecording) {
     return { label: t('status.recording'), tone: 'danger' };
   }

@@ -26,6 +26,23 @@ it('leads back to the running recording from another tab', async () => {
   expect(screen.getByRole('timer')).toHaveTextContent('00:16');
 });
 
+it('agrees with the note’s card while recording', async () => {
+  await startMinimizedRecording();
+
+  expect(await screen.findByRole('button', { name: /, .*, Recording$/ })).toBeOnTheScreen();
+});
+
+it('agrees with the note’s card while paused', async () => {
+  await startMinimizedRecording();
+  await userEvent.press(screen.getByHintText('Open the recorder'));
+
+  await pressButton('Pause');
+  await pressButton('Minimize');
+
+  expect(await screen.findByRole('button', { name: /, .*, Paused$/ })).toBeOnTheScreen();
+  expect(screen.queryByText('Recording')).not.toBeOnTheScreen();
+});
+
 it('opens the note after Stop', async () => {
   await startMinimizedRecording();
 

@@ -5,6 +5,7 @@ export const notesMessages: typeof englishMessages = {
   loading: 'Deine Notizen werden geladen',
   status: {
     recording: 'Aufnahme läuft',
+    paused: 'Pausiert',
     draft: 'Entwurf',
     held: 'Minuten fehlen',
     uploading: 'Hochladen {{percent}}',

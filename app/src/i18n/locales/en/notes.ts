@@ -3,6 +3,7 @@ export const notesMessages = {
   loading: 'Loading your notes',
   status: {
     recording: 'Recording',
+    paused: 'Paused',
     draft: 'Draft',
     held: 'Needs minutes',
     uploading: 'Uploading {{percent}}',
