@@ -66,7 +66,12 @@ export function PlayerBar({ note, isCompact }: PlayerBarProps): ReactElement {
         </View>
       ) : (
         <>
-          <Scrubber note={note} isCompact={false} />
+          <View className="flex-row items-start gap-3">
+            <View className="flex-1">
+              <Scrubber note={note} isCompact={false} />
+            </View>
+            {sizeButton && <View className="-mx-2.5">{sizeButton}</View>}
+          </View>
           <View className="flex-row items-center justify-between">
             <SpeedButton />
             <SkipButton note={note} direction="back" />
@@ -75,7 +80,6 @@ export function PlayerBar({ note, isCompact }: PlayerBarProps): ReactElement {
             <View className="min-w-[52px] items-end">
               {note.isOwn && <BookmarkButton note={note} />}
             </View>
-            {sizeButton && <View className="-mx-2.5">{sizeButton}</View>}
           </View>
         </>
       )}
