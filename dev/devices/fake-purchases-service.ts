@@ -35,6 +35,12 @@ export class FakePurchasesService implements PurchasesService {
 
   async listProducts(): Promise<StoreProduct[]> {
     assertOnline(this.scenario);
+    while (this.scenario.getState().priceOutcome === 'pending') {
+      await this.waitForScenarioChange();
+    }
+    if (this.scenario.getState().priceOutcome === 'failed') {
+      throw new Error('The store did not list its products');
+    }
     return PRODUCT_IDS.map(productId => ({ productId, displayPrice: DISPLAY_PRICES[productId] }));
   }
 
@@ -84,6 +90,15 @@ export class FakePurchasesService implements PurchasesService {
       this.completePurchase(transaction);
       this.approvals.emit(transaction);
     }
+  }
+
+  private waitForScenarioChange(): Promise<void> {
+    return new Promise(resolve => {
+      const unsubscribe = this.scenario.subscribe(() => {
+        unsubscribe();
+        resolve();
+      });
+    });
   }
 
   private completePurchase(transaction: StoreTransaction): void {

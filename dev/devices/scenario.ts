@@ -9,6 +9,8 @@ export interface TestLogin {
 
 export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'failed';
 
+export type PriceOutcome = 'loaded' | 'pending' | 'failed';
+
 /** The conditions that the device stand-ins simulate. */
 export interface Scenario {
   isOffline: boolean;
@@ -18,6 +20,8 @@ export interface Scenario {
   isDiskFull: boolean;
   /** 500 fails every API request; 402 fails those that start a transcription. */
   forcedStatusCode: 402 | 500 | null;
+  /** `pending` delays the store's product list until this value changes. */
+  priceOutcome: PriceOutcome;
   purchaseOutcome: PurchaseOutcome;
   login: TestLogin;
 }
@@ -32,6 +36,7 @@ export function createScenario(overrides: Partial<Scenario> = {}): ScenarioStore
     hasIncomingCall: false,
     isDiskFull: false,
     forcedStatusCode: null,
+    priceOutcome: 'loaded',
     purchaseOutcome: 'purchased',
     login: { email: 'free@example.com' },
     ...overrides,

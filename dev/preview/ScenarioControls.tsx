@@ -67,6 +67,16 @@ export function ScenarioControls({ scenario }: { scenario: ScenarioStore }): Rea
           onChange={forcedStatusCode => scenario.setState({ forcedStatusCode })}
         />
         <Select
+          label="Store prices"
+          options={[
+            ['loaded', 'Load'],
+            ['pending', 'Keep loading'],
+            ['failed', 'Fail'],
+          ]}
+          value={state.priceOutcome}
+          onChange={priceOutcome => scenario.setState({ priceOutcome })}
+        />
+        <Select
           label="Store purchase"
           options={[
             ['purchased', 'Succeeds'],

@@ -1,3 +1,4 @@
+import { SMALL_VIEWPORT } from './support/capturing-phone';
 import { test } from './support/fixtures';
 import { NOTES } from './support/sample-library';
 import { t } from './support/variant';
@@ -140,4 +141,27 @@ test('statuses', async ({ phone, user, library }) => {
   await phone.closeSheet();
   await user.call('deleteNote', { params: { noteId } });
   await phone.capture('Deleted on another phone', t('note:missing.title'));
+});
+
+test('unfinished work', async ({ phone, user, library }) => {
+  await library.addNotes([NOTES.abandoned, NOTES.retranscribing]);
+  await phone.signIn(user);
+  await phone.openNote(NOTES.retranscribing.title);
+  await phone.capture('Transcribing again', t('note:status.retranscribing.title'));
+
+  await phone.pressButton(t('back'));
+  await phone.openNote(NOTES.abandoned.title);
+  await phone.capture('Audio on another phone', t('note:status.otherDevice.title'));
+
+  await phone.pressButton(t('note:finishRecording.action'));
+  await phone.capture('Use what has arrived', t('note:finishRecording.title'));
+});
+
+test('small player', async ({ phone, page, user, library }) => {
+  await library.addNote(NOTES.meeting);
+  await phone.signIn(user);
+  await phone.openNote(NOTES.meeting.title);
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await phone.pressButton(t('note:player.expand'));
+  await phone.capture('Expanded player', 'The onboarding numbers');
 });

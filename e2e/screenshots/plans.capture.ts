@@ -33,3 +33,20 @@ test('buying', async ({ phone, user }) => {
   await phone.pressRow(user.email);
   await phone.capture('Current plan', t('plans:paidTitle'));
 });
+
+test('store problems', async ({ phone, page, user }) => {
+  await phone.signIn(user);
+  await phone.openTab(t('tabs.settings'));
+  await phone.setScenario({ priceOutcome: 'pending' });
+  await phone.pressRow(user.email);
+  await phone.capture('Prices loading', t('plans:title'));
+
+  await phone.setScenario({ priceOutcome: 'failed' });
+  await phone.capture('Prices failed', t('plans:pricesFailed'));
+
+  await phone.setScenario({ priceOutcome: 'loaded' });
+  await phone.pressButton(t('retry'));
+  await page.route('**/purchases/verify', route => route.fulfill({ status: 503 }));
+  await phone.pressButton(t('plans:continueWith', { plan: 'Solo' }));
+  await phone.capture('Purchase unverified', t('plans:notices.unverified'));
+});

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { getOnlyServerNote, getServerNotes } from '../support/server-notes';
 import { test } from './support/fixtures';
 import { scriptLiveTranscript } from './support/live-transcript';
 import { exposeMicrophonePort, injectSilence } from './support/microphone';
@@ -52,6 +53,22 @@ test('recording', async ({ phone, page, user }) => {
 
   await phone.restart();
   await phone.capture('Recovered after a restart', t('recorder:saved.reason.recovered'));
+});
+
+// The Notes list opens a running recording in the Recorder, so only the Team tab leads to its note.
+test('team note', async ({ phone, page, server }) => {
+  const owner = await server.signIn({ email: 'host@example.com', plan: 'teams' });
+  await phone.signIn(owner);
+  await phone.pressButton(t('record'));
+  await expect(page.getByRole('timer')).toHaveText(/^00:(?!00)/);
+  await phone.pressButton(t('collapse'));
+  await expect.poll(() => getServerNotes(owner)).toHaveLength(1);
+  const { note } = await getOnlyServerNote(owner);
+  await owner.call('setNoteTeam', { params: { noteId: note.id }, body: { isInTeam: true } });
+
+  await phone.openTab(t('tabs.team'));
+  await phone.openNote(note.title);
+  await phone.capture('Still recording', t('note:status.recording.title'));
 });
 
 test('out of minutes', async ({ phone, user }) => {

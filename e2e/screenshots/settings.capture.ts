@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { test } from './support/fixtures';
+import { NOTES } from './support/sample-library';
 import { t } from './support/variant';
 
 test('settings', async ({ phone, page }) => {
@@ -37,6 +38,19 @@ test('settings', async ({ phone, page }) => {
   await phone.pressButton(t('cancel'));
   await phone.pressButton(t('settings:deleteAccount.label'));
   await phone.capture('Delete account', t('settings:deleteAccount.title'));
+});
+
+test('storage', async ({ phone, user, library }) => {
+  await library.addNote(NOTES.meeting);
+  await phone.signIn(user);
+  await phone.openNote(NOTES.meeting.title);
+  await phone.pressButton(t('note:player.play'));
+  await phone.waitForText('00:01');
+  await phone.pressButton(t('back'));
+  await phone.openTab(t('tabs.settings'));
+  await phone.pressRow(t('settings:storage.label'));
+  await phone.pressButton(t('settings:storage.remove'));
+  await phone.capture('Remove uploaded copies', t('settings:storage.confirmMessage'));
 });
 
 test('over the limit', async ({ phone, user }) => {

@@ -64,6 +64,16 @@ test('joining', async ({ phone, server }) => {
   await phone.capture('Plans for a member', t('plans:seat.title'));
 });
 
+test('leaving', async ({ phone, server }) => {
+  const owner = await server.signIn({ plan: 'teams' });
+  const member = await addTeamMember(server, owner, { email: 'leaver@example.com' });
+  await phone.signIn(member);
+  await phone.openTab(t('tabs.team'));
+  await phone.pressRow(member.email);
+  await phone.pressButton(t('team:leave.action'));
+  await phone.capture('Leave team', t('team:leave.title'));
+});
+
 test('expired', async ({ phone, server }) => {
   const owner = await server.signIn({ plan: 'teams' });
   await addTeamMember(server, owner, {

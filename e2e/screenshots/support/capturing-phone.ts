@@ -6,7 +6,7 @@ import { findSmallTargets, waitForLayout } from './page-checks';
 import { t, variant } from './variant';
 
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
-const SMALL_VIEWPORT = { width: 320, height: 568 };
+export const SMALL_VIEWPORT = { width: 320, height: 568 };
 
 /** The checks are slow, so they run once for each viewport and once for each colour scheme. */
 const APPEARANCES = [

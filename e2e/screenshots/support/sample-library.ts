@@ -84,6 +84,19 @@ export const NOTES = {
     progress: 0.62,
     durationMs: 2_892_000,
   },
+  retranscribing: {
+    title: 'Supplier call',
+    segments: texts.MEETING_LINES,
+    retranscription: { language: 'fr', status: 'pending', progress: 0.4 },
+  },
+  abandoned: {
+    title: 'Field notes',
+    segments: texts.MEETING_LINES.slice(0, 2),
+    status: 'uploading',
+    progress: 0,
+    audioByteCount: 60_000,
+    isAudioComplete: false,
+  },
   failed: {
     title: 'Site visit',
     segments: [],
