@@ -45,7 +45,7 @@ export function createSpeechModel(recognizer: SpeechRecognizer = new ScriptedRec
 
 /** Answers requests for a title, a translation or the points of a summary. */
 export const chatModel: Model = async request => {
-  const chatRequest: ChatRequest = await request.json();
+  const chatRequest = (await request.json()) as ChatRequest;
   const lines = readInputLines(chatRequest);
   const reply = {
     title: GENERATED_TITLE,
