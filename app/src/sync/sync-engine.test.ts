@@ -89,6 +89,11 @@ it('sends nothing offline, and everything on reconnect', async () => {
   const noteId = await importTestAudio(context);
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
   expect(context.api.requests).toEqual([]);
+  context.api.handlers.getChanges = () => ({
+    account: buildAccount(),
+    changes: context.countRequests('transcribeNote') > 0 ? buildNoteChanges({ id: noteId }) : [],
+    cursor: '9',
+  });
 
   context.sync.setNetworkState(CELLULAR);
   await jest.advanceTimersByTimeAsync(0);
