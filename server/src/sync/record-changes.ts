@@ -1,9 +1,9 @@
 import { SEGMENT_PAGE_SIZE } from '@sayline/contracts';
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { isAnyOf, type Transaction } from '../database/database';
 import { notes, type NoteRow } from '../database/schema/notes';
 import { syncChanges, syncCounters, type SyncChangeRow } from '../database/schema/sync';
-import { teams, teamSeats } from '../database/schema/teams';
+import { listMemberIds, lockTeam } from '../teams/membership';
 
 export type ChangedEntity = Omit<SyncChangeRow, 'userId' | 'version'>;
 
@@ -61,12 +61,8 @@ export async function listNoteReaderIds(
   if (!teamId) {
     return [ownerId];
   }
-  await transaction.select({ id: teams.id }).from(teams).where(eq(teams.id, teamId)).for('share');
-  const seats = await transaction
-    .select({ userId: teamSeats.userId })
-    .from(teamSeats)
-    .where(and(eq(teamSeats.teamId, teamId), isNotNull(teamSeats.userId)));
-  return [ownerId, ...seats.flatMap(seat => seat.userId ?? [])];
+  await lockTeam(transaction, teamId, 'share');
+  return [ownerId, ...(await listMemberIds(transaction, teamId))];
 }
 
 function describeSegmentPages(noteId: string, start: number, end: number): ChangedEntity[] {
