@@ -36,8 +36,6 @@ export interface EnqueueOptions {
   delayMs?: number;
   /** Replaces a waiting job with this key. A running one finishes, but is not retried. */
   jobKey?: string;
-  /** Jobs in one named queue run one at a time. */
-  queueName?: string;
 }
 
 /** Pass a transaction to enqueue atomically with its other writes. A payload holds only ids. */
@@ -51,7 +49,6 @@ export async function enqueueJob<Payload>(
     select id from graphile_worker.add_job(
       identifier => ${job.name},
       payload => ${JSON.stringify(payload)}::json,
-      queue_name => ${options.queueName ?? null},
       run_at => now() + ${options.delayMs ?? 0} * interval '1 millisecond',
       max_attempts => ${QUEUE_MAX_ATTEMPTS},
       job_key => ${options.jobKey ?? null},
