@@ -42,3 +42,5 @@ export const REQUEST_TIMEOUT_MS = 30_000;
 export const SEGMENT_PAGE_SIZE = 100;
 /** The maximum length of `Note.peaks`. */
 export const WAVEFORM_PEAK_COUNT = 120;
+/** The largest value in `Note.peaks`. */
+export const MAX_PEAK = 255;

@@ -1,6 +1,3 @@
-/** The largest amplitude in `Note.peaks`. */
-export const MAX_PEAK = 255;
-
 /** Returns `count` values, each the maximum of the equal share of `values` that it covers. */
 export function resampleByMaximum(values: readonly number[], count: number): number[] {
   return Array.from({ length: count }, (_value, index) => {

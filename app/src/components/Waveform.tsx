@@ -1,7 +1,8 @@
+import { MAX_PEAK } from '@sayline/contracts';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { MAX_PEAK, resampleByMaximum } from '../audio/peaks';
+import { resampleByMaximum } from '../audio/peaks';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { WAVEFORM_PEAK_COUNT } from '@sayline/contracts';
+import { WAVEFORM_PEAK_COUNT, MAX_PEAK } from '@sayline/contracts';
 import { z } from 'zod';
 import { ignoreAudioError } from './audio-error';
 import { measureFileLevels } from './decode-audio';
@@ -13,7 +13,6 @@ const BIT_RATE_PER_CHANNEL = 48_000;
 const PLAYABLE_AAC_PROFILES = ['LC', 'HE-AAC', 'HE-AACv2'];
 /** A larger error means that a copy has lost audio, or that the sample rate changes midway. */
 const MAX_DURATION_ERROR_MS = 1000;
-const MAX_PEAK = 255;
 /** Longer audio is converted at a low CPU priority. */
 const MAX_FOREGROUND_DURATION_MS = 15 * 60_000;
 

@@ -1,5 +1,5 @@
-import { WAVEFORM_PEAK_COUNT } from '@sayline/contracts';
-import { MAX_PEAK, resampleByMaximum } from '../peaks';
+import { WAVEFORM_PEAK_COUNT, MAX_PEAK } from '@sayline/contracts';
+import { resampleByMaximum } from '../peaks';
 
 /** About the noise of a quiet room. */
 const METER_FLOOR_DB = -55;

@@ -1,10 +1,9 @@
-import { formatDuration, formatTimestamp, getTextDirection } from '@sayline/contracts';
+import { formatDuration, formatTimestamp, getTextDirection, MAX_PEAK } from '@sayline/contracts';
 import { Eta } from 'eta';
 import { PAGE_MESSAGES, type PageLocale } from './messages';
 import { LAYOUT_TEMPLATE, TRANSCRIPT_TEMPLATE, UNAVAILABLE_TEMPLATE } from './templates';
 
 const MAX_WAVEFORM_BAR_COUNT = 60;
-const MAX_PEAK = 255;
 
 /** Everything that the public page may show of a note. */
 export interface PublicNote {
