@@ -8,9 +8,17 @@ export function getAccountDirectory(userId: string): string {
   return `accounts/${userId}`;
 }
 
-/** Holds every file of the note, so that removing the directory leaves nothing behind. */
+/** The directory for a note's first audio file. */
 export function getNoteDirectory(userId: string, noteId: string): string {
   return `${getAccountDirectory(userId)}/${noteId}`;
+}
+
+/**
+ * Holds every file of the note that has `audioPath`. A recording that replaces a deleted note keeps
+ * that note's directory, so it cannot be derived from the id.
+ */
+export function getAudioDirectory(audioPath: string): string {
+  return audioPath.slice(0, audioPath.lastIndexOf('/'));
 }
 
 /** iOS chooses the decoder by extension. `fileName` may also be an extension alone. */

@@ -1,16 +1,11 @@
 import { routes, type Note } from '@sayline/contracts';
-import type { LocalDatabase } from './local-database';
+import type { Transaction } from './local-database';
 import { buildCreateNoteChange } from './outbox-change';
 import { addPendingChange } from './pending-changes';
-import type { NoteFiles } from './remove-note';
 import { insertNote, type NoteRowUpdate } from './tables/notes';
 import { getStoredValue } from './tables/stored-values';
 
 export type NewNoteFields = Pick<Note, 'title' | 'source' | 'mode' | 'languageRequested'>;
-
-export interface NoteStorage extends NoteFiles {
-  database: LocalDatabase;
-}
 
 function buildDraftNote(
   identity: Pick<Note, 'id' | 'ownerId' | 'ownerName'>,
@@ -49,16 +44,14 @@ function buildDraftNote(
 }
 
 /** Inserts a note that exists only on this phone, and queues its creation and its upload. */
-export function createLocalNote(
-  { database, userId }: NoteStorage,
-  { id, ...fields }: NewNoteFields & { id: string },
+export async function createLocalNote(
+  tx: Transaction,
+  { id, ownerId, ...fields }: NewNoteFields & Pick<Note, 'id' | 'ownerId'>,
   audio: NoteRowUpdate,
 ): Promise<void> {
-  return database.write(async tx => {
-    const account = await getStoredValue(tx.db, 'serverAccount');
-    const ownerName = account?.user.displayName ?? '';
-    const note = buildDraftNote({ id, ownerId: userId, ownerName }, fields);
-    await insertNote(tx, note, { ...audio, isOnServer: false, uploadState: 'waiting' });
-    await addPendingChange(tx, buildCreateNoteChange(note, audio.localDurationSec));
-  });
+  const account = await getStoredValue(tx.db, 'serverAccount');
+  const ownerName = account?.user.displayName ?? '';
+  const note = buildDraftNote({ id, ownerId, ownerName }, fields);
+  await insertNote(tx, note, { ...audio, isOnServer: false, uploadState: 'waiting' });
+  await addPendingChange(tx, buildCreateNoteChange(note, audio.localDurationSec));
 }
