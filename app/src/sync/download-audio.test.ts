@@ -12,16 +12,23 @@ async function openNote(overrides = {}) {
   return { ...context, fileStore };
 }
 
-it('saves the audio under the extension of its remote key and reports progress', async () => {
+it('saves the audio under the extension of its remote key', async () => {
   const { actions, fileStore, getNote } = await openNote({ remoteAudioKey: 'notes/a/audio.mp3' });
-  const onProgress = jest.fn();
 
-  const path = await actions.downloadAudio(id, onProgress);
+  const path = await actions.downloadAudio(id);
 
   expect(path).toMatch(/\.mp3$/);
   expect(fileStore.readFile(path)).toEqual(bytes);
-  expect(onProgress).toHaveBeenCalledWith(1);
   expect(await getNote(id)).toMatchObject({ localAudioPath: path, isAudioDownloaded: true });
+});
+
+it('reports progress', async () => {
+  const { actions } = await openNote();
+  const onProgress = jest.fn();
+
+  await actions.downloadAudio(id, onProgress);
+
+  expect(onProgress).toHaveBeenCalledWith(1);
 });
 
 it('shares one download between concurrent calls', async () => {
@@ -40,6 +47,19 @@ it('replaces an import that the phone cannot play', async () => {
   const path = await context.actions.downloadAudio(noteId);
 
   expect(context.fileStore.listPaths()).toEqual([path]);
+});
+
+it('does not replace a local file of which the server has only a part', async () => {
+  const context = await openNote();
+  const noteId = await importTestAudio(context, new Uint8Array(10));
+  await context.pull(buildNoteChanges({ id: noteId, audioByteCount: 4 }));
+
+  await expect(context.actions.downloadAudio(noteId)).rejects.toMatchObject({
+    code: 'audio_not_ready',
+  });
+
+  const { localAudioPath } = await context.getNote(noteId);
+  expect(context.fileStore.readFile(localAudioPath)).toHaveLength(10);
 });
 
 it('leaves no partial file when the connection drops', async () => {

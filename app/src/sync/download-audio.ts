@@ -1,6 +1,11 @@
 import { ApiError, type ApiErrorCode } from '../api/api-error';
-import { getNoteDirectory, getSafeExtension, getTemporaryDirectory } from '../database/audio-paths';
-import { getNoteRow, updateNoteRow } from '../database/tables/notes';
+import {
+  getAudioDirectory,
+  getNoteDirectory,
+  getSafeExtension,
+  getTemporaryDirectory,
+} from '../database/audio-paths';
+import { getNoteRow, isUploadTruncated, updateNoteRow } from '../database/tables/notes';
 import type { SyncContext } from './sync-context';
 
 type ProgressListener = (fraction: number) => void;
@@ -26,7 +31,13 @@ function saveDownload(
     if (!row?.note.remoteAudioKey) {
       throw new ApiError('note_deleted');
     }
-    const directory = getNoteDirectory(userId, noteId);
+    if (row.isRecording || isUploadTruncated(row)) {
+      // The local file has audio that the download lacks.
+      throw new ApiError('audio_not_ready');
+    }
+    const directory = row.localAudioPath
+      ? getAudioDirectory(row.localAudioPath)
+      : getNoteDirectory(userId, noteId);
     const localAudioPath = `${directory}/download.${getSafeExtension(row.note.remoteAudioKey)}`;
     await fileStore.createDirectory(directory);
     await fileStore.move(temporaryPath, localAudioPath);

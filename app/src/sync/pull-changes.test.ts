@@ -3,7 +3,11 @@ import {
   buildNoteChanges,
   buildSegmentChanges,
 } from '@sayline/dev/testing/app/fixtures';
-import { importTestAudio, openTestAccount } from '@sayline/dev/testing/app/open-test-account';
+import {
+  importTestAudio,
+  openTestAccount,
+  startTestRecording,
+} from '@sayline/dev/testing/app/open-test-account';
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '../api/api-error';
 import { pullChanges } from './pull-changes';
@@ -132,4 +136,13 @@ it('never removes a note that the server has not seen', async () => {
 
   const { localAudioPath } = await context.getNote(noteId);
   expect(context.services.fileStore.listPaths()).toEqual([localAudioPath]);
+});
+
+it('queues no upload for a running recording that another phone ended on the server', async () => {
+  const context = await openTestAccount();
+  const { noteId } = await startTestRecording(context, new Uint8Array(10));
+
+  await context.pull(buildNoteChanges({ id: noteId, audioByteCount: 4 }));
+
+  expect((await context.getNote(noteId)).isUploadPending).toBe(false);
 });

@@ -1,5 +1,9 @@
 import { buildAccount, buildNoteChanges } from '@sayline/dev/testing/app/fixtures';
-import { importTestAudio, openTestAccount } from '@sayline/dev/testing/app/open-test-account';
+import {
+  importTestAudio,
+  openTestAccount,
+  startTestRecording,
+} from '@sayline/dev/testing/app/open-test-account';
 import { getStorageUsage } from '../tables/uploads';
 
 async function openAudioLibrary() {
@@ -29,6 +33,16 @@ it('keeps the audio of a transcribed note that the server cannot serve yet', asy
 
   expect((await getNote(servedId)).localAudioPath).toBeNull();
   expect(services.fileStore.listPaths()).toEqual([(await getNote(unservedId)).localAudioPath]);
+});
+
+it('keeps the audio of a running recording that another phone ended on the server', async () => {
+  const context = await openTestAccount();
+  const { noteId, audioPath } = await startTestRecording(context);
+  await context.pull(buildNoteChanges({ id: noteId }));
+
+  await context.actions.removeUploadedAudio();
+
+  expect(context.services.fileStore.listPaths()).toEqual([audioPath]);
 });
 
 it('keeps a pending setting on top of the pulled account', async () => {

@@ -130,7 +130,8 @@ export async function saveServerNote(tx: Transaction, serverNote: Note): Promise
     note,
     ...(isAccepted && { uploadState: null, uploadErrorCode: null }),
   });
-  if (isUploadTruncated({ ...row, serverNote })) {
+  // A running recording is queued by `finishRecording`; until then the queue has nothing to send.
+  if (!row.isRecording && isUploadTruncated({ ...row, serverNote })) {
     await updateNoteRow(tx, note.id, { uploadState: 'waiting', uploadErrorCode: null });
     tx.publish('uploads');
   }

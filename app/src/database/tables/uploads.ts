@@ -1,15 +1,17 @@
 import { and, count, eq, inArray, isNotNull, not, sql, sum } from 'drizzle-orm';
-import { getNoteDirectory } from '../audio-paths';
+import { getAudioDirectory } from '../audio-paths';
 import type { SqlDatabase, Transaction } from '../local-database';
 import { buildCreateNoteChange } from '../outbox-change';
 import { addPendingChange } from '../pending-changes';
 import type { NoteFiles } from '../remove-note';
 import { notes, outbox } from '../schema';
 import type { StorageUsage, UnsyncedWork } from '../types';
-import { updateNoteRow } from './notes';
+import { getNoteRow, updateNoteRow } from './notes';
 
+// A running recording can still grow, even when another phone has ended it on the server.
 const isAudioOnServer = sql`(
-  ${notes.serverNote} ->> 'remoteAudioKey' IS NOT NULL
+  NOT ${notes.isRecording}
+  AND ${notes.serverNote} ->> 'remoteAudioKey' IS NOT NULL
   AND (${notes.isAudioDownloaded} OR ${notes.serverNote} ->> 'audioByteCount' >= ${notes.localByteCount})
 )`;
 
@@ -42,12 +44,16 @@ export async function removeLocalAudio(
   files: NoteFiles,
   noteId: string,
 ): Promise<void> {
+  const row = await getNoteRow(tx.db, noteId);
+  if (!row?.localAudioPath) {
+    return;
+  }
   await updateNoteRow(tx, noteId, {
     localAudioPath: null,
     localByteCount: 0,
     isAudioDownloaded: false,
   });
-  await files.fileStore.remove(getNoteDirectory(files.userId, noteId));
+  await files.fileStore.remove(getAudioDirectory(row.localAudioPath));
 }
 
 export async function getStorageUsage(db: SqlDatabase): Promise<StorageUsage> {
