@@ -175,6 +175,8 @@ export function createSessionManager(services: SessionServices): SessionManager 
           const { context } = store.getState();
           // A deletion that stayed on the phone would leave the note's public link working.
           await context?.sync.flush();
+          // A recording can start while `flush` waits for the server.
+          assertNotRecording();
           await closeAccount('when_synced');
           // Signing out works offline too. The token is gone from the phone either way.
           context?.api.request('signOut').catch(() => undefined);
