@@ -1,6 +1,7 @@
 import { DrizzleQueryError, sql, type SQL } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import pLimit from 'p-limit';
+import { Emitter } from '../services/emitter';
 import type { SqlConnection, SqlDriver } from '../services/sql-driver';
 import type { Unsubscribe } from '../services/unsubscribe';
 import { migrateDatabase } from './migrations/migrate';
@@ -62,7 +63,7 @@ export async function openLocalDatabase(driver: SqlDriver, name: string): Promis
   await db.run(sql`PRAGMA temp_store = MEMORY`);
   await migrateDatabase(db);
 
-  const listeners = new Set<TopicListener>();
+  const emitter = new Emitter<ReadonlySet<Topic>>();
   const limit = pLimit(1);
   let isClosed = false;
 
@@ -88,13 +89,10 @@ export async function openLocalDatabase(driver: SqlDriver, name: string): Promis
         const result = await db.transaction(() =>
           update({ db, publish: (...changed) => changed.forEach(topic => topics.add(topic)) }),
         );
-        listeners.forEach(listener => listener(topics));
+        emitter.emit(topics);
         return result;
       }),
-    subscribe: listener => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: listener => emitter.subscribe(listener),
     close: () =>
       runExclusively(() => {
         isClosed = true;

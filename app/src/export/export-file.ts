@@ -4,12 +4,9 @@ import { TRANSCRIPT_FORMATS, type Cue, type TranscriptFormat } from './transcrip
 
 const AUDIO_MIME_TYPES: Record<string, string> = {
   aac: 'audio/aac',
-  flac: 'audio/flac',
   m4a: 'audio/mp4',
   mp3: 'audio/mpeg',
-  oga: 'audio/ogg',
   ogg: 'audio/ogg',
-  opus: 'audio/ogg',
   wav: 'audio/wav',
 };
 

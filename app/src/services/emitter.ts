@@ -1,6 +1,6 @@
 import type { Unsubscribe } from './unsubscribe';
 
-/** The `subscribe` method of a device interface. */
+/** The listeners behind a `subscribe` method. */
 export class Emitter<Event> {
   private readonly listeners = new Set<(event: Event) => void>();
 

@@ -115,19 +115,36 @@ it('holds audio, but not edits, until Wi-Fi when the user chose so', async () =>
   expect(context.countRequests('uploadAudioPart')).toBe(1);
 });
 
-it('backs off during an outage and recovers by itself', async () => {
-  const { actions, api, countRequests, sync } = await startSync();
-  api.handlers.updateNote = () => Promise.reject(new ApiError('internal_error'));
-  await actions.updateNote(id, { title: 'Optics' });
-  await jest.advanceTimersByTimeAsync(MINUTE_MS);
-  expect(countRequests('updateNote')).toBeLessThanOrEqual(7);
-  expect(sync.store.getState().isUnreachable).toBe(true);
+describe('a server outage', () => {
+  async function editDuringOutage() {
+    const context = await startSync();
+    context.api.handlers.updateNote = () => Promise.reject(new ApiError('internal_error'));
+    await context.actions.updateNote(id, { title: 'Optics' });
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+    return context;
+  }
 
-  api.handlers.updateNote = jest.fn();
-  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+  it('is retried with backoff', async () => {
+    const { countRequests } = await editDuringOutage();
 
-  expect(api.handlers.updateNote).toHaveBeenCalledTimes(1);
-  expect(sync.store.getState().isUnreachable).toBe(false);
+    expect(countRequests('updateNote')).toBeLessThanOrEqual(7);
+  });
+
+  it('shows the server as unreachable', async () => {
+    const { sync } = await editDuringOutage();
+
+    expect(sync.store.getState().isUnreachable).toBe(true);
+  });
+
+  it('ends without any action of the user', async () => {
+    const { api, sync } = await editDuringOutage();
+    api.handlers.updateNote = jest.fn();
+
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(api.handlers.updateNote).toHaveBeenCalledTimes(1);
+    expect(sync.store.getState().isUnreachable).toBe(false);
+  });
 });
 
 it('deletes a note on the server when its Undo window ends', async () => {
