@@ -192,6 +192,14 @@ describe('verifyNotification', () => {
     await expect(result).rejects.toMatchObject({ code: 'invalid_receipt' });
   });
 
+  it("reports store_unavailable while Google's signing keys cannot be loaded", async () => {
+    server.setResponse('/certs', 503, {});
+
+    const result = verifier.verifyNotification(await createPushRequest());
+
+    await expect(result).rejects.toMatchObject({ code: 'store_unavailable' });
+  });
+
   it('rejects a request without a token', async () => {
     const request = { ...(await createPushRequest()), authorizationHeader: undefined };
 

@@ -10,7 +10,7 @@ import {
   type StoreVerifier,
 } from './store-verifier';
 
-export interface PlayVerifierOptions {
+interface PlayVerifierOptions {
   packageName: string;
   apiClient: androidpublisher_v3.Androidpublisher;
   /** What the OIDC token of a Pub/Sub push request must match. */
@@ -94,15 +94,24 @@ export class PlayVerifier implements StoreVerifier {
     const token = authorizationHeader.replace(/^Bearer /, '');
     const { payload } = await jwtVerify(token, keySet, { issuer: GOOGLE_ISSUERS, audience }).catch(
       (error: unknown) => {
-        throw error instanceof errors.JOSEError && !(error instanceof errors.JWKSTimeout)
-          ? new ApiError('invalid_receipt', 'The Pub/Sub token is missing or invalid')
-          : new ApiError('store_unavailable', "Google's signing keys could not be loaded");
+        throw isKeyFetchFailure(error)
+          ? new ApiError('store_unavailable', "Google's signing keys could not be loaded")
+          : new ApiError('invalid_receipt', 'The Pub/Sub token is missing or invalid');
       },
     );
     if (payload.email !== serviceAccountEmail || payload.email_verified !== true) {
       throw new ApiError('invalid_receipt', 'The Pub/Sub token names another service account');
     }
   }
+}
+
+function isKeyFetchFailure(error: unknown): boolean {
+  return (
+    !(error instanceof errors.JOSEError) ||
+    error instanceof errors.JWKSTimeout ||
+    // jose reports an unusable key set response under its base class.
+    error.code === errors.JOSEError.code
+  );
 }
 
 // The original error is not kept as the cause, because its URL holds the purchase token.
