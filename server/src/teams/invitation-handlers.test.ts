@@ -80,6 +80,14 @@ describe('inviteMember', () => {
     expect((await sendInvitation(owner)).body.code).toBe('plan_required');
   });
 
+  it('hides the invitation from its address after the plan has expired', async () => {
+    const { invitee } = await signInInvitee();
+
+    await expirePlan(server, owner);
+
+    expect((await invitee.call('getAccount')).receivedInvitations).toEqual([]);
+  });
+
   it('hides pending invitations from members', async () => {
     const member = await addTeamMember(server, owner);
 
@@ -159,12 +167,11 @@ describe('acceptInvitation', () => {
     expect((await invitee.call('getAccount')).receivedInvitations).toHaveLength(1);
   });
 
-  it('neither lists nor accepts an invitation after the plan has expired', async () => {
+  it('refuses after the plan has expired', async () => {
     const { invitee, params } = await signInInvitee();
 
     await expirePlan(server, owner);
 
-    expect((await invitee.call('getAccount')).receivedInvitations).toEqual([]);
     expect((await invitee.send('acceptInvitation', { params })).body.code).toBe('plan_required');
   });
 });
