@@ -2,13 +2,12 @@ import { TEAM_SEAT_COUNT } from '@sayline/contracts';
 import { and, eq, isNull } from 'drizzle-orm';
 import { getFirstRow, type Transaction } from '../database/database';
 import type { UserRow } from '../database/schema/accounts';
-import { notes } from '../database/schema/notes';
 import { teams, teamSeats } from '../database/schema/teams';
 import { usageEntries } from '../database/schema/usage';
 import { recordAccessGained } from '../sync/record-changes';
 import { CURRENT_MONTH, getSeatUsedSeconds } from '../usage/monthly-usage';
 import { leaveTeam } from './leave-team';
-import { findMembership } from './membership';
+import { findMembership, listTeamNoteIds } from './membership';
 
 /** Prefers a seat that the user has used this month, so that rejoining gains no minutes. */
 async function selectFreeSeatId(
@@ -41,15 +40,7 @@ export async function joinTeam(
 ): Promise<void> {
   const seatId = await selectFreeSeatId(transaction, teamId, userId);
   await transaction.update(teamSeats).set({ userId }).where(eq(teamSeats.id, seatId));
-  const teamNotes = await transaction
-    .select({ id: notes.id })
-    .from(notes)
-    .where(eq(notes.teamId, teamId));
-  await recordAccessGained(
-    transaction,
-    [userId],
-    teamNotes.map(note => note.id),
-  );
+  await recordAccessGained(transaction, [userId], await listTeamNoteIds(transaction, teamId));
 }
 
 /** Creates a team for the locked `owner` unless they own one. A member leaves their team for it. */

@@ -3,7 +3,7 @@ import type { Transaction } from '../database/database';
 import { notes } from '../database/schema/notes';
 import { teams, teamSeats, type TeamRow } from '../database/schema/teams';
 import { describeEntity, recordAccessLost, recordChanges } from '../sync/record-changes';
-import { listMemberIds, lockTeam } from './membership';
+import { listMemberIds, listTeamNoteIds, lockTeam } from './membership';
 
 /** Makes the matching notes private again, and removes them from the other members' phones. */
 async function withdrawNotes(
@@ -34,15 +34,7 @@ async function releaseSeat(
   userId: string,
 ): Promise<void> {
   await transaction.update(teamSeats).set({ userId: null }).where(eq(teamSeats.userId, userId));
-  const teamNotes = await transaction
-    .select({ id: notes.id })
-    .from(notes)
-    .where(eq(notes.teamId, teamId));
-  await recordAccessLost(
-    transaction,
-    [userId],
-    teamNotes.map(note => note.id),
-  );
+  await recordAccessLost(transaction, [userId], await listTeamNoteIds(transaction, teamId));
 }
 
 /**

@@ -1,6 +1,7 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../database/database';
 import { definePreparedQuery } from '../database/prepared-query';
+import { notes } from '../database/schema/notes';
 import { teams, teamSeats, type TeamRow } from '../database/schema/teams';
 
 export interface Membership {
@@ -30,6 +31,11 @@ export async function listMemberIds(database: Queryable, teamId: string): Promis
     .from(teamSeats)
     .where(and(eq(teamSeats.teamId, teamId), isNotNull(teamSeats.userId)));
   return seats.flatMap(seat => seat.userId ?? []);
+}
+
+export async function listTeamNoteIds(database: Queryable, teamId: string): Promise<string[]> {
+  const rows = await database.select({ id: notes.id }).from(notes).where(eq(notes.teamId, teamId));
+  return rows.map(note => note.id);
 }
 
 /**
