@@ -18,7 +18,7 @@ function citeLines(lines) {
   return createReply(lines.map(({ index, text }) => ({ text, indexes: [index] })));
 }
 
-async function generate(script, task, texts) {
+async function generateWithScript(script, task, texts) {
   const model = new ScriptedLanguageModel({ contextTokens: 4096, ...script });
   const points = await generatePoints(createTestSession(model), task, createLines(texts));
   return { points, requests: model.pointsRequests };
@@ -30,7 +30,7 @@ describe('a fact in the last minute of a 90-minute meeting', () => {
   const texts = [...createMeetingTexts(1079), fact];
 
   it('reaches the summary through several merge rounds', async () => {
-    const { points, requests } = await generate({}, SUMMARY, texts);
+    const { points, requests } = await generateWithScript({}, SUMMARY, texts);
 
     const mergeRoundStarts = requests.filter(
       ({ stage, lines }) => stage === 'merge' && lines[0].index === 0,
@@ -42,7 +42,7 @@ describe('a fact in the last minute of a 90-minute meeting', () => {
   it('reaches the answer to a question', async () => {
     const task = { kind: 'question', question: 'What is the travel budget?', language: 'en' };
 
-    const { points } = await generate({}, task, texts);
+    const { points } = await generateWithScript({}, task, texts);
 
     expect(points).toEqual([{ text: fact, segmentIndexes: [1079] }]);
   });
@@ -50,7 +50,7 @@ describe('a fact in the last minute of a 90-minute meeting', () => {
 
 describe('merging', () => {
   it('is skipped for a transcript that fits in one request', async () => {
-    const { requests } = await generate({}, SUMMARY, createMeetingTexts(5));
+    const { requests } = await generateWithScript({}, SUMMARY, createMeetingTexts(5));
 
     expect(requests).toHaveLength(1);
   });
@@ -61,7 +61,7 @@ describe('merging', () => {
         ? citeLines(lines.filter(line => [3, 90].includes(line.index)))
         : createReply([{ text: 'Both', indexes: [1, 0] }]);
 
-    const { points } = await generate({ onPoints }, SUMMARY, createMeetingTexts(100));
+    const { points } = await generateWithScript({ onPoints }, SUMMARY, createMeetingTexts(100));
 
     expect(points).toEqual([{ text: 'Both', segmentIndexes: [3, 90] }]);
   });
@@ -70,7 +70,7 @@ describe('merging', () => {
     const onPoints = ({ stage, lines }) =>
       citeLines(lines.filter(line => stage === 'extract' && [3, 90].includes(line.index)));
 
-    const { points } = await generate(
+    const { points } = await generateWithScript(
       { onPoints },
       { ...SUMMARY, kind: 'action_items' },
       createMeetingTexts(100),
@@ -83,7 +83,11 @@ describe('merging', () => {
     const texts = createMeetingTexts(200);
     const task = { ...SUMMARY, kind: 'action_items' };
 
-    const { points } = await generate({ onPoints: ({ lines }) => citeLines(lines) }, task, texts);
+    const { points } = await generateWithScript(
+      { onPoints: ({ lines }) => citeLines(lines) },
+      task,
+      texts,
+    );
 
     expect(points.map(point => point.text)).toEqual(texts);
   });
@@ -93,7 +97,7 @@ describe('citations', () => {
   it('drops indexes that do not exist', async () => {
     const onPoints = () => createReply([{ text: 'Point', indexes: [2, 99, -1, 0.5, 0, 2] }]);
 
-    const { points } = await generate({ onPoints }, SUMMARY, createMeetingTexts(3));
+    const { points } = await generateWithScript({ onPoints }, SUMMARY, createMeetingTexts(3));
 
     expect(points).toEqual([{ text: 'Point', segmentIndexes: [0, 2] }]);
   });
@@ -105,7 +109,7 @@ describe('citations', () => {
         { text: 'Supported', indexes: [1] },
       ]);
 
-    const { points } = await generate({ onPoints }, SUMMARY, createMeetingTexts(3));
+    const { points } = await generateWithScript({ onPoints }, SUMMARY, createMeetingTexts(3));
 
     expect(points.map(point => point.text)).toEqual(['Supported']);
   });
@@ -113,14 +117,14 @@ describe('citations', () => {
   it('fails instead of reporting an empty answer when every index is invented', async () => {
     const onPoints = () => createReply([{ text: 'Invented', indexes: [99] }]);
 
-    const result = generate({ onPoints }, SUMMARY, createMeetingTexts(3));
+    const result = generateWithScript({ onPoints }, SUMMARY, createMeetingTexts(3));
 
     await expect(result).rejects.toMatchObject({ failure: 'invalid_reply' });
   });
 });
 
 it('a meeting without tasks has no action items', async () => {
-  const { points } = await generate(
+  const { points } = await generateWithScript(
     {},
     { ...SUMMARY, kind: 'action_items' },
     createMeetingTexts(100),
@@ -135,7 +139,7 @@ it('a cut-off reply is requested again in halves', async () => {
       ? { ...citeLines(lines.slice(0, 1)), isCutOff: true }
       : citeLines(lines);
 
-  const { points } = await generate({ onPoints }, SUMMARY, createMeetingTexts(4));
+  const { points } = await generateWithScript({ onPoints }, SUMMARY, createMeetingTexts(4));
 
   expect(points.map(point => point.segmentIndexes)).toEqual([[0], [1], [2], [3]]);
 });

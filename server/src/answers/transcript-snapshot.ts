@@ -4,7 +4,7 @@ import type { NoteRow } from '../database/schema/notes';
 import { lockNoteIfExists } from '../notes/note-access';
 import { listSegments } from '../notes/segments';
 
-export interface TranscriptSnapshot {
+interface TranscriptSnapshot {
   note: NoteRow;
   segments: Segment[];
 }

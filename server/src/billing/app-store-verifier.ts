@@ -18,7 +18,7 @@ import {
   type StoreVerifier,
 } from './store-verifier';
 
-export interface AppStoreEnvironment {
+interface AppStoreEnvironment {
   /** Prefixes subscription ids, because each environment numbers its own transactions. */
   name: string;
   signedDataVerifier: SignedDataVerifier;

@@ -8,7 +8,7 @@ import { listMemberIds } from '../teams/membership';
 import { resumeHeldNotes } from '../transcription/resume-held-notes';
 import type { StoreSubscription } from './store-verifier';
 
-export interface SubscriptionReport {
+interface SubscriptionReport {
   platform: StorePlatform;
   subscription: StoreSubscription;
   /** When the store was asked. An older report never replaces a newer one. */

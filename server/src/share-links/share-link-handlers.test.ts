@@ -8,9 +8,9 @@ async function createNote() {
   const user = await server.signIn();
   const noteId = await insertDoneNote(server.context, { ownerId: user.id, segments: ['Hello.'] });
   const params = { noteId };
-  const share = (includeAudio = false) =>
+  const shareNote = (includeAudio = false) =>
     user.call('shareNote', { params, body: { includeAudio } });
-  return { user, params, share };
+  return { user, params, shareNote };
 }
 
 async function getPageStatus(link) {
@@ -18,35 +18,35 @@ async function getPageStatus(link) {
 }
 
 it('creates a link with a 22-character id under the public address', async () => {
-  const { share } = await createNote();
+  const { shareNote } = await createNote();
 
-  const link = await share();
+  const link = await shareNote();
 
   expect(link.id).toMatch(/^[\w-]{22}$/);
   expect(link.url).toBe(`${server.baseUrl}/s/${link.id}`);
 });
 
 it('keeps the URL when includeAudio changes', async () => {
-  const { share } = await createNote();
-  const link = await share(false);
+  const { shareNote } = await createNote();
+  const link = await shareNote(false);
 
-  expect(await share(true)).toEqual({ ...link, includeAudio: true });
+  expect(await shareNote(true)).toEqual({ ...link, includeAudio: true });
 });
 
 it('creates one link for concurrent requests', async () => {
-  const { share } = await createNote();
+  const { shareNote } = await createNote();
 
-  const links = await Promise.all([share(), share(), share()]);
+  const links = await Promise.all([shareNote(), shareNote(), shareNote()]);
 
   expect(new Set(links.map(link => link.id)).size).toBe(1);
 });
 
 it('leaves a revoked link dead when the note is shared again', async () => {
-  const { user, params, share } = await createNote();
-  const revokedLink = await share();
+  const { user, params, shareNote } = await createNote();
+  const revokedLink = await shareNote();
   await user.call('revokeShareLink', { params });
 
-  const newLink = await share();
+  const newLink = await shareNote();
 
   expect(await getPageStatus(revokedLink)).toBe(404);
   expect(await getPageStatus(newLink)).toBe(200);
@@ -59,17 +59,17 @@ it('accepts revoking a note that has no link', async () => {
 });
 
 it("syncs a new link to the owner's other phones", async () => {
-  const { user, share } = await createNote();
+  const { user, shareNote } = await createNote();
   await user.pullChanges();
 
-  const link = await share();
+  const link = await shareNote();
 
   expect(await user.pullChanges()).toMatchObject([{ note: { shareLink: link } }]);
 });
 
 it("syncs a revocation to the owner's other phones", async () => {
-  const { user, params, share } = await createNote();
-  await share();
+  const { user, params, shareNote } = await createNote();
+  await shareNote();
   await user.pullChanges();
 
   await user.call('revokeShareLink', { params });

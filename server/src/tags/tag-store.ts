@@ -5,8 +5,7 @@ import { noteTags, removedTags, tags, type TagRow } from '../database/schema/tag
 import { ApiError } from '../http/api-error';
 import { recordTagChanges } from './tag-changes';
 
-export type TagLookup =
-  { state: 'existing'; tag: TagRow } | { state: 'deleted' } | { state: 'unknown' };
+type TagLookup = { state: 'existing'; tag: TagRow } | { state: 'deleted' } | { state: 'unknown' };
 
 function createTagNotFoundError(tagId: string): ApiError {
   return new ApiError('not_found', `Tag ${tagId} does not exist`);

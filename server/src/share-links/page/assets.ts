@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import { PAGE_SCRIPT } from './script';
 import { PAGE_STYLES } from './styles';
 
-export interface PageAsset {
+interface PageAsset {
   contentType: string;
   cacheControl: string;
   content: string | Buffer;

@@ -6,7 +6,7 @@ import { LAYOUT_TEMPLATE, TRANSCRIPT_TEMPLATE, UNAVAILABLE_TEMPLATE } from './te
 const MAX_WAVEFORM_BAR_COUNT = 60;
 
 /** Everything that the public page may show of a note. */
-export interface PublicNote {
+interface PublicNote {
   title: string;
   createdAt: Date;
   durationMs: number;
