@@ -7,9 +7,9 @@ export interface TestLogin {
   minutesUsedThisMonth?: number;
 }
 
-export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'failed';
+type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'failed';
 
-export type PriceOutcome = 'loaded' | 'pending' | 'failed';
+type PriceOutcome = 'loaded' | 'pending' | 'failed';
 
 /** The conditions that the device stand-ins simulate. */
 export interface Scenario {

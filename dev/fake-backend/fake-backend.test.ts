@@ -10,11 +10,11 @@ let server;
 beforeEach(async () => {
   server = await createFakeBackend();
   await server.listen({ host: '127.0.0.1', port: 0 });
-  await send('PATCH', '/dev/behavior', { transcriptionDelayMs: 0 });
+  await sendRequest('PATCH', '/dev/behavior', { transcriptionDelayMs: 0 });
 });
 afterEach(() => server.close());
 
-function send(method, url, payload, email = 'owner@example.com') {
+function sendRequest(method, url, payload, email = 'owner@example.com') {
   const contentType = Buffer.isBuffer(payload) && { 'content-type': 'application/octet-stream' };
   const headers = { authorization: `Bearer ${email}`, ...contentType };
   return server.inject({ method, url, payload, headers });
@@ -22,24 +22,27 @@ function send(method, url, payload, email = 'owner@example.com') {
 
 async function uploadNote() {
   const notePath = `/notes/${randomUUID()}`;
-  await send('PUT', notePath, {
+  await sendRequest('PUT', notePath, {
     title: 'Lecture',
     source: 'recorded',
     mode: 'quick',
     languageRequested: 'auto',
     createdAt: '2027-01-10T09:00:00Z',
   });
-  await send('POST', `${notePath}/audio?byteOffset=0`, audio);
+  await sendRequest('POST', `${notePath}/audio?byteOffset=0`, audio);
   return notePath;
 }
 
-const transcribe = notePath => send('POST', `${notePath}/transcribe`, { byteCount: audio.length });
-const getNote = async notePath => (await send('GET', notePath)).json();
+const requestTranscription = notePath =>
+  sendRequest('POST', `${notePath}/transcribe`, { byteCount: audio.length });
+const getNote = async notePath => (await sendRequest('GET', notePath)).json();
 
 it('signs a test login in', async () => {
-  const { idToken } = (await send('POST', '/dev/id-tokens', { email: 'a@example.com' })).json();
+  const { idToken } = (
+    await sendRequest('POST', '/dev/id-tokens', { email: 'a@example.com' })
+  ).json();
 
-  const response = await send('POST', '/auth/google', { idToken });
+  const response = await sendRequest('POST', '/auth/google', { idToken });
 
   expect(response.json().user).toMatchObject({ email: 'a@example.com', plan: 'free' });
 });
@@ -47,7 +50,7 @@ it('signs a test login in', async () => {
 it('finishes a note after the delay, with canned segments that span its audio', async () => {
   const notePath = await uploadNote();
 
-  const response = await transcribe(notePath);
+  const response = await requestTranscription(notePath);
 
   expect(response.json().note.status).toBe('transcribing');
   await expect.poll(async () => (await getNote(notePath)).note.status).toBe('done');
@@ -57,10 +60,10 @@ it('finishes a note after the delay, with canned segments that span its audio', 
 });
 
 it('syncs a note that was created after the cursor', async () => {
-  const { cursor } = (await send('GET', '/sync')).json();
+  const { cursor } = (await sendRequest('GET', '/sync')).json();
   await uploadNote();
 
-  const { changes } = (await send('GET', `/sync?cursor=${cursor}`)).json();
+  const { changes } = (await sendRequest('GET', `/sync?cursor=${cursor}`)).json();
 
   expect(changes.at(-1)).toMatchObject({ type: 'note', note: { title: 'Lecture' } });
 });
@@ -68,16 +71,16 @@ it('syncs a note that was created after the cursor', async () => {
 it('hides a note from another user', async () => {
   const notePath = await uploadNote();
 
-  const response = await send('GET', notePath, undefined, 'other@example.com');
+  const response = await sendRequest('GET', notePath, undefined, 'other@example.com');
 
   expect(response.statusCode).toBe(404);
 });
 
 it('holds a note in draft when set to answer 402', async () => {
   const notePath = await uploadNote();
-  await send('PATCH', '/dev/behavior', { statusCode: 402 });
+  await sendRequest('PATCH', '/dev/behavior', { statusCode: 402 });
 
-  const response = await transcribe(notePath);
+  const response = await requestTranscription(notePath);
 
   expect(response.statusCode).toBe(402);
   expect((await getNote(notePath)).note).toMatchObject({
@@ -87,9 +90,9 @@ it('holds a note in draft when set to answer 402', async () => {
 });
 
 it('fails requests when set to answer 500', async () => {
-  await send('PATCH', '/dev/behavior', { statusCode: 500 });
+  await sendRequest('PATCH', '/dev/behavior', { statusCode: 500 });
 
-  const response = await send('GET', '/sync');
+  const response = await sendRequest('GET', '/sync');
 
   expect([response.statusCode, response.json().code]).toEqual([500, 'internal_error']);
 });
@@ -98,8 +101,8 @@ it.each([
   [false, 'Lecture'],
   [true, 'This link is no longer available'],
 ])('answers a link with hasDeadLinks %s', async (hasDeadLinks, expectedText) => {
-  const link = (await send('POST', `${await uploadNote()}/share`, {})).json();
-  await send('PATCH', '/dev/behavior', { hasDeadLinks });
+  const link = (await sendRequest('POST', `${await uploadNote()}/share`, {})).json();
+  await sendRequest('PATCH', '/dev/behavior', { hasDeadLinks });
 
   const response = await fetch(link.url);
 

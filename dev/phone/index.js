@@ -12,7 +12,7 @@ import { TestIdentityProvider } from '../devices/test-identity-provider';
 // The iOS simulator shares the computer's loopback, and `npm run android` forwards the port.
 const API_BASE_URL = 'http://127.0.0.1:3000';
 
-// solo@example.com has the Solo plan and a sample library.
+// Change this to solo@example.com for the Solo plan and a sample library.
 const scenario = createScenario({ login: { email: 'free@example.com' } });
 
 const services = {

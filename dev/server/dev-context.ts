@@ -17,7 +17,7 @@ import { TestIdTokenVerifier } from './test-id-tokens';
 
 const DEFAULT_PORT = '3000';
 
-export type DevDependencies = Pick<ServerDependencies, 'speechRecognizer' | 'languageModel'> &
+type DevDependencies = Pick<ServerDependencies, 'speechRecognizer' | 'languageModel'> &
   Partial<ServerDependencies>;
 
 export function applyDevDefaults(environment: Environment): Environment {

@@ -3,18 +3,13 @@ import { WAVEFORM_PEAK_COUNT } from '@sayline/contracts';
 import type { ServerContext } from '@sayline/server/src/context';
 import { runTransaction } from '@sayline/server/src/database/database';
 import { notes, segments } from '@sayline/server/src/database/schema/notes';
+import type { TimedText } from '@sayline/server/src/inference/speech-recognizer';
 import { getNotePrefix } from '@sayline/server/src/notes/note-objects';
 import { recordNoteChanges } from '@sayline/server/src/sync/record-changes';
 import { countWords } from '@sayline/server/src/transcription/word-count';
 
 const DEFAULT_SEGMENT_DURATION_MS = 5000;
 const SEGMENTS_PER_INSERT = 1000;
-
-export interface TimedText {
-  text: string;
-  startMs: number;
-  endMs: number;
-}
 
 export interface DoneNote extends Partial<typeof notes.$inferInsert> {
   ownerId: string;

@@ -1,8 +1,8 @@
+import { BYTES_PER_SAMPLE, SAMPLE_RATE, SAMPLES_PER_MS } from '@sayline/server/src/audio/pcm';
+import type { TimedText } from '@sayline/server/src/inference/speech-recognizer';
 import { execa } from 'execa';
 import { encodeAudio } from '../models/speech/encode-audio';
-import type { TimedText } from './insert-done-note';
 
-const SAMPLES_PER_MS = 16;
 const SENTENCE_PAUSE_MS = 300;
 const PARAGRAPH_PAUSE_MS = 2500;
 const TONE_SECONDS_PER_CHARACTER = 0.06;
@@ -17,9 +17,10 @@ async function renderSentence(text: string, usesSpeech: boolean): Promise<Uint8A
   const source = usesSpeech
     ? `flite=voice=slt:text='${text.replace(/[^\w ,.?]/g, '')}'`
     : `sine=frequency=220:duration=${text.length * TONE_SECONDS_PER_CHARACTER}`;
+  const outputArguments = ['-ar', String(SAMPLE_RATE), '-ac', '1', '-f', 's16le', '-'];
   const { stdout } = await execa(
     'ffmpeg',
-    ['-v', 'error', '-f', 'lavfi', '-i', source, '-ar', '16000', '-ac', '1', '-f', 's16le', '-'],
+    ['-v', 'error', '-f', 'lavfi', '-i', source, ...outputArguments],
     { encoding: 'buffer' },
   );
   return stdout;
@@ -30,7 +31,7 @@ export async function renderSampleAudio(
   paragraphs: string[][],
   usesSpeech: boolean,
 ): Promise<{ audio: Uint8Array; segments: TimedText[] }> {
-  const bytesPerMs = SAMPLES_PER_MS * Int16Array.BYTES_PER_ELEMENT;
+  const bytesPerMs = SAMPLES_PER_MS * BYTES_PER_SAMPLE;
   const parts: Uint8Array[] = [];
   const segments: TimedText[] = [];
   let byteCount = 0;

@@ -17,13 +17,13 @@ const fakeReceiptSchema = z.object({
   expiresAt: timestampSchema.optional(),
   replacedTransactionId: z.string().optional(),
 });
-export type FakeReceipt = z.infer<typeof fakeReceiptSchema>;
+type FakeReceipt = z.infer<typeof fakeReceiptSchema>;
 
 /**
  * An in-memory store. A receipt is the JSON text of a FakeReceipt, and creates its subscription
  * when it is first seen. A notification's payload has the same form, and replaces the subscription.
  */
-export class FakeStoreVerifier implements StoreVerifier {
+class FakeStoreVerifier implements StoreVerifier {
   private readonly subscriptions = new Map<string, StoreSubscription>();
 
   /** Changes the store's state without a notification. */

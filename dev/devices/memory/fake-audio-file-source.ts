@@ -6,7 +6,7 @@ import type { FileStore } from '@sayline/app/src/services/file-store';
 import type { Unsubscribe } from '@sayline/app/src/services/unsubscribe';
 import { OpenedFileQueue } from '@sayline/app/src/services/opened-file-queue';
 
-export interface FakeFile {
+interface FakeFile {
   name: string;
   bytes: Uint8Array;
   /** The size that the provider reports. Default: the length of `bytes`. */

@@ -8,10 +8,9 @@ interface Playback {
   speed: number;
 }
 
-/** A player whose clock advances only through `advanceTo` and `finishAt`. */
+/** A player whose clock advances only through `advanceTo`. */
 export class FakeAudioPlayer extends Emitter<AudioPlayerEvent> implements AudioPlayer {
   playback: Playback | null = null;
-  readonly undecodablePaths = new Set<string>();
 
   constructor(private readonly fileStore: FileStore) {
     super();
@@ -19,7 +18,7 @@ export class FakeAudioPlayer extends Emitter<AudioPlayerEvent> implements AudioP
 
   async play(path: string, options: { positionMs: number; speed: number }): Promise<void> {
     this.playback = null;
-    if (this.undecodablePaths.has(path) || (await this.fileStore.getByteCount(path)) === null) {
+    if ((await this.fileStore.getByteCount(path)) === null) {
       throw new Error(`Cannot decode "${path}"`);
     }
     this.playback = { path, ...options };
@@ -40,11 +39,6 @@ export class FakeAudioPlayer extends Emitter<AudioPlayerEvent> implements AudioP
   advanceTo(positionMs: number): void {
     this.getPlayback().positionMs = positionMs;
     this.emit({ type: 'progress', positionMs });
-  }
-
-  finishAt(positionMs: number): void {
-    this.playback = null;
-    this.emit({ type: 'stopped', positionMs });
   }
 
   private getPlayback(): Playback {

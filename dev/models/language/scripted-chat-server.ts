@@ -10,20 +10,20 @@ export interface ChatRequest {
   response_format: { json_schema: { schema: { required: string[] } } };
 }
 
-export interface ChatResponse {
+interface ChatResponse {
   status?: number;
   headers?: Record<string, string>;
   /** Without a body, the response stalls after its headers. */
   body?: unknown;
 }
 
-export interface ChatServerScript {
+interface ChatServerScript {
   respond(request: ChatRequest, requestIndex: number): ChatResponse | Promise<ChatResponse>;
   /** JSON bodies of GET requests by path. Any other path is 404. */
   documents?: Record<string, unknown>;
 }
 
-export interface ScriptedChatServer {
+interface ScriptedChatServer {
   baseUrl: string;
   requests: ChatRequest[];
   close(): Promise<void>;

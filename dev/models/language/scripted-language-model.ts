@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import type {
   IndexedText,
   LanguageModel,
@@ -15,8 +14,6 @@ type Script<Request, Reply> = (request: Request) => Reply | void | Promise<Reply
 
 export interface LanguageModelScript {
   contextTokens?: number;
-  /** The simulated duration of each request. */
-  latencyMs?: number;
   onPoints?: Script<PointsRequest, ListReply<ModelPoint>>;
   onTranslation?: Script<TranslationRequest, ListReply<IndexedText>>;
   onTitle?: Script<TitleRequest, string>;
@@ -52,28 +49,19 @@ export class ScriptedLanguageModel implements LanguageModel {
 
   async createPoints(request: PointsRequest): Promise<ListReply<ModelPoint>> {
     this.pointsRequests.push(request);
-    await this.simulateLatency();
     const reply = await this.script.onPoints?.(request);
     return reply ?? { items: selectPoints(request), isCutOff: false };
   }
 
   async translateLines(request: TranslationRequest): Promise<ListReply<IndexedText>> {
     this.translationRequests.push(request);
-    await this.simulateLatency();
     const reply = await this.script.onTranslation?.(request);
     return reply ?? { items: createLabelledLines(request), isCutOff: false };
   }
 
   async createTitle(request: TitleRequest): Promise<string> {
     this.titleRequests.push(request);
-    await this.simulateLatency();
     return (await this.script.onTitle?.(request)) ?? selectTitle(request.lines);
-  }
-
-  private async simulateLatency(): Promise<void> {
-    if (this.script.latencyMs) {
-      await sleep(this.script.latencyMs);
-    }
   }
 }
 

@@ -14,7 +14,7 @@ export const TEST_USER_ID = '00000000-0000-4000-8000-000000000001';
 export const SEGMENT_DURATION_MS = 5000;
 const CREATED_AT = '2026-03-02T09:30:00.000Z';
 
-export type AccountOverrides = Partial<Omit<Account, 'user'>> & { user?: Partial<User> };
+type AccountOverrides = Partial<Omit<Account, 'user'>> & { user?: Partial<User> };
 
 /** A text alone lasts SEGMENT_DURATION_MS and follows the previous segment without a pause. */
 export type SegmentInput = string | (Pick<Segment, 'text'> & Partial<Segment>);

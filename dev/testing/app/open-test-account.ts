@@ -7,7 +7,7 @@ import { createMemoryServices, type MemoryServices } from '../../devices/memory/
 import { buildAccount } from './fixtures';
 import { ScriptedApiClient } from './scripted-api-client';
 
-export interface TestAccountOptions {
+interface TestAccountOptions {
   /** Pass the services of a closed account to simulate a restart. */
   services?: MemoryServices;
   account?: Account;

@@ -6,7 +6,7 @@ import { getAdtsDurationMs, scanAdtsFrames } from '@sayline/contracts';
 import { createMemoryServices, type MemoryServices } from '../../devices/memory/memory-services';
 import { openTestAccount, type TestAccountContext } from './open-test-account';
 
-export interface TestRecorder {
+interface TestRecorder {
   recorder: Recorder;
   services: MemoryServices;
   account: TestAccountContext;

@@ -1,7 +1,5 @@
-import { createMemoryServices } from '../../devices/memory/memory-services';
+import { createMemoryServices, type MemoryServices } from '../../devices/memory/memory-services';
 import { seedAccount } from './seed-account';
-
-export type MemoryServices = ReturnType<typeof createMemoryServices>;
 
 export type ServicesOptions = Parameters<typeof seedAccount>[1] & {
   services?: MemoryServices;

@@ -1,6 +1,7 @@
 import { App } from '@sayline/app/App';
 import { render, screen } from '@testing-library/react-native';
-import { prepareServices, type MemoryServices, type ServicesOptions } from './prepare-services';
+import type { MemoryServices } from '../../devices/memory/memory-services';
+import { prepareServices, type ServicesOptions } from './prepare-services';
 
 /** Renders the whole app, and resolves when its first screen shows. */
 export async function renderApp(

@@ -5,7 +5,8 @@ import { NavigationRoot } from '@sayline/app/src/navigation/NavigationRoot';
 import type { RootStackParamList } from '@sayline/app/src/navigation/routes';
 import { render, waitFor } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
-import { prepareServices, type MemoryServices, type ServicesOptions } from './prepare-services';
+import type { MemoryServices } from '../../devices/memory/memory-services';
+import { prepareServices, type ServicesOptions } from './prepare-services';
 
 type RouteName = keyof RootStackParamList;
 

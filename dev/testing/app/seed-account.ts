@@ -8,7 +8,7 @@ import { applyChanges } from '@sayline/app/src/sync/apply-changes';
 import type { Account, SyncChange } from '@sayline/contracts';
 import { buildAccount } from './fixtures';
 
-export const TEST_SESSION_TOKEN = 'test-session-token';
+const TEST_SESSION_TOKEN = 'test-session-token';
 
 /** Leaves `services` as a phone on which the account has signed in and pulled `changes`. */
 export async function seedAccount(

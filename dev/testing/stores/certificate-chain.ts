@@ -14,7 +14,7 @@ interface Signer {
   certificate: Buffer;
 }
 
-export interface CertificateChain {
+interface CertificateChain {
   rootCertificate: Buffer;
   /** Returns a JWS with the chain in its `x5c` header, as the App Store signs its data. */
   signPayload(payload: JWTPayload): Promise<string>;

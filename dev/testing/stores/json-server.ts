@@ -1,7 +1,7 @@
 import Fastify from 'fastify';
 import { onTestFinished } from 'vitest';
 
-export interface JsonServer {
+interface JsonServer {
   url: string;
   requests: { method: string; path: string; authorizationHeader: string | undefined }[];
   setResponse(path: string, statusCode: number, body: object): void;
