@@ -51,7 +51,8 @@ export function AiTab({ note }: AiTabProps): ReactElement {
   function sendQuestion(): void {
     Keyboard.dismiss();
     const body = { id: draft.answerId, kind: 'question', prompt: draft.text } as const;
-    request.mutate({ params, body }, { onSuccess: draft.clear });
+    // Leaving the tab would drop an `onSuccess` callback. The banner shows a failure.
+    request.mutateAsync({ params, body }).then(draft.clear, () => {});
   }
 
   function retryAnswer({ id, kind, prompt }: AiAnswer): void {
