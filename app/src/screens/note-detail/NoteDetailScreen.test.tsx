@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { renderNoteDetail } from '@sayline/dev/testing/app/render-note-detail';
 import { renderScreen } from '@sayline/dev/testing/app/render-screen';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { NoteDetailScreen } from './NoteDetailScreen';
 
 const TEAMMATE_NOTE = { ownerId: randomUUID(), ownerName: 'Member', teamId: randomUUID() };
@@ -58,6 +59,22 @@ describe('the header', () => {
   });
 });
 
+describe('the header on a short screen', () => {
+  const regularWindow = Dimensions.get('window');
+
+  beforeEach(() => Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale: 1 } }));
+  afterAll(() => Dimensions.set({ window: regularWindow }));
+
+  it.each(['AI', 'Translations'])('stays collapsed when %s follows the AI tab', async name => {
+    await renderNoteDetail();
+    await pressControl('tab', 'AI');
+
+    await pressControl('tab', name);
+
+    expect(screen.getByRole('button', { name: 'Lecture, show details' })).toBeOnTheScreen();
+  });
+});
+
 describe('the action menu', () => {
   it('copies the whole transcript', async () => {
     const { services } = await renderNoteDetail({ segments: ['One.', 'Two.'] });
@@ -66,6 +83,15 @@ describe('the action menu', () => {
     await pressControl('button', 'Copy transcript');
 
     await waitFor(() => expect(services.clipboard.text).toBe('One. Two.'));
+  });
+
+  it('refuses to copy a transcript whose segments have not all been synced', async () => {
+    await renderNoteDetail({ note: { segmentCount: 2 }, segments: ['One.'] });
+    await pressControl('button', 'More actions');
+
+    await pressControl('button', 'Copy transcript');
+
+    expect(await screen.findByText(/The transcript isn’t finished yet/)).toBeOnTheScreen();
   });
 
   it('leads from Move to team to Plans without the Teams plan', async () => {

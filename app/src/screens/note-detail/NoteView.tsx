@@ -34,6 +34,11 @@ function getInitialTab({ initialPositionMs, initialTranslationLanguage }: NoteVi
   return initialPositionMs === undefined ? 'text' : 'timestamps';
 }
 
+/** The controls of these two tabs leave a short screen no space for the header. */
+function lacksHeaderSpace(tab: TabName, isShortScreen: boolean): boolean {
+  return isShortScreen && (tab === 'ai' || tab === 'translations');
+}
+
 export function NoteView(props: NoteViewProps): ReactElement {
   const { note, initialPositionMs, initialTranslationLanguage } = props;
   const { t } = useTranslation('note');
@@ -47,18 +52,17 @@ export function NoteView(props: NoteViewProps): ReactElement {
   const isKeyboardVisible = useIsKeyboardVisible();
   const isTypingOnScreen = isKeyboardVisible && (isFinding || tab === 'ai');
   const isHeaderHidden = isHeaderCollapsed || isFinding || isTypingOnScreen;
-  // The controls of these two tabs leave a short screen no space for the header.
-  const lacksHeaderSpace = (tab === 'ai' || tab === 'translations') && isShortScreen;
+  const isCollapsedByDefault = lacksHeaderSpace(tab, isShortScreen);
   useNoteTrack(note, initialPositionMs);
 
   useEffect(() => {
-    viewStore.setState({ isHeaderCollapsed: lacksHeaderSpace });
-  }, [viewStore, lacksHeaderSpace]);
+    viewStore.setState({ isHeaderCollapsed: isCollapsedByDefault });
+  }, [viewStore, isCollapsedByDefault]);
 
   function selectTab(nextTab: TabName): void {
     setTab(nextTab);
     viewStore.setState(({ findRequest }) => ({
-      isHeaderCollapsed: false,
+      isHeaderCollapsed: lacksHeaderSpace(nextTab, isShortScreen),
       findRequest: nextTab === 'ai' ? null : findRequest,
     }));
   }

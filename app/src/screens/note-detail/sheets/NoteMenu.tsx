@@ -8,7 +8,9 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ApiError } from '../../../api/api-error';
 import { ActionSheet, type SheetAction } from '../../../components/ActionSheet';
+import { useErrorToast } from '../../../components/use-error-toast';
 import { useNoteDeletion } from '../../../components/use-note-deletion';
 import { useActions, useNetworkState } from '../../../session/use-session';
 import { useCopyText } from '../hooks/use-copy-text';
@@ -25,8 +27,18 @@ export function NoteMenu({ note, isOpen, onClose, onOpenSheet }: NoteMenuProps):
   const { loadSegments } = useActions();
   const { isOnline } = useNetworkState();
   const copyText = useCopyText();
+  const showErrorToast = useErrorToast();
   const teamAction = useTeamAction(note);
   const { requestDeletion, deletionDialog } = useNoteDeletion();
+
+  async function copyTranscript(): Promise<void> {
+    const segments = await loadSegments(note.id);
+    // Sync delivers a note and its segments separately, and partial text would look complete.
+    if (segments.length < note.segmentCount) {
+      throw new ApiError('transcript_not_ready');
+    }
+    copyText(getFullText(segments));
+  }
 
   const canRetranscribe = note.status === 'done' && note.retranscription?.status !== 'pending';
   const actions: (SheetAction | false)[] = [
@@ -39,7 +51,7 @@ export function NoteMenu({ note, isOpen, onClose, onOpenSheet }: NoteMenuProps):
     note.segmentCount > 0 && {
       label: t('menu.copyText'),
       icon: Copy,
-      onPress: async () => copyText(getFullText(await loadSegments(note.id))),
+      onPress: () => copyTranscript().catch(showErrorToast),
     },
     note.bookmarks.length > 0 && {
       label: t('bookmarks.title'),
@@ -57,7 +69,7 @@ export function NoteMenu({ note, isOpen, onClose, onOpenSheet }: NoteMenuProps):
       },
     note.isOwn &&
       !note.isRecording && {
-        label: t('delete', { ns: 'common' }),
+        label: t('common:delete'),
         icon: Trash,
         isDestructive: true,
         onPress: () => requestDeletion(note, navigation.goBack),
