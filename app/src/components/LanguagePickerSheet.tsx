@@ -14,6 +14,7 @@ import { RowGroup, RowSeparator } from './RowGroup';
 import { SearchField } from './SearchField';
 import { SectionHeader } from './SectionHeader';
 import { Sheet, type SheetProps } from './Sheet';
+import { useErrorToast } from './use-error-toast';
 import { useBottomInset } from './use-keyboard';
 
 interface LanguageListProps {
@@ -42,13 +43,12 @@ export function LanguagePickerSheet({
   ...sheetProps
 }: LanguagePickerSheetProps): ReactElement {
   const { addRecentLanguage } = useActions();
+  const showErrorToast = useErrorToast();
 
   function selectLanguage(languageCode: string): void {
     sheetProps.onClose();
     onSelect(languageCode);
-    if (languageCode !== AUTO_LANGUAGE) {
-      addRecentLanguage(languageCode);
-    }
+    addRecentLanguage(languageCode).catch(showErrorToast);
   }
 
   return (

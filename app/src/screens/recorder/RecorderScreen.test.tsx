@@ -181,6 +181,17 @@ describe('without microphone permission', () => {
     expect(services.microphonePermission.hasOpenedSettings).toBe(true);
   });
 
+  it('says when Settings cannot be opened', async () => {
+    const { services } = await openRecorder({ scenario });
+    jest
+      .spyOn(services.microphonePermission, 'openSettings')
+      .mockRejectedValue(new Error('Failed'));
+
+    await pressButton('Open Settings');
+
+    expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
+  });
+
   it('offers Start once the permission is granted in Settings', async () => {
     const { services } = await openRecorder({ scenario });
     await screen.findByRole('heading', { name: 'Allow the microphone' });

@@ -3,20 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { OfflineBanner } from '../../../components/OfflineBanner';
+import { useErrorToast } from '../../../components/use-error-toast';
 import { useRefusedChanges } from '../../../database/hooks/use-library';
 import { useErrorMessage } from '../../../i18n/use-error-message';
-import {
-  useActions,
-  useNetworkState,
-  useRefresh,
-  useSyncStatus,
-} from '../../../session/use-session';
+import { useActions, useRefresh, useSyncStatus } from '../../../session/use-session';
 
 /** Refused changes show one at a time, so that many of them cannot bury the list. */
 export function SyncNotices(): ReactElement {
   const { t } = useTranslation(['notes', 'common']);
   const getErrorMessage = useErrorMessage();
-  const { isOnline } = useNetworkState();
+  const showErrorToast = useErrorToast();
   const { isUnreachable } = useSyncStatus();
   const refresh = useRefresh();
   const { dismissRefusedChange } = useActions();
@@ -25,7 +21,7 @@ export function SyncNotices(): ReactElement {
   return (
     <>
       <OfflineBanner className="mt-2" />
-      {isOnline && isUnreachable && (
+      {isUnreachable && (
         <Banner
           tone="warning"
           icon={CloudAlert}
@@ -44,7 +40,7 @@ export function SyncNotices(): ReactElement {
               : t('refused.titleForNote', { title: refusedChange.noteTitle })
           }
           message={getErrorMessage(refusedChange.errorCode)}
-          onDismiss={() => dismissRefusedChange(refusedChange.id)}
+          onDismiss={() => dismissRefusedChange(refusedChange.id).catch(showErrorToast)}
           className="mt-2"
         />
       )}
