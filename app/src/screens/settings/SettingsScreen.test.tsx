@@ -13,10 +13,16 @@ async function renderSettings({ scripts = {}, ...options } = {}) {
   return renderScreen(SettingsScreen, options);
 }
 
-it('shows the plan with the minutes used, and leads to Plans', async () => {
+it('shows the minutes used of the plan’s limit', async () => {
   const account = buildAccount({ user: { plan: 'solo', minutesUsedThisMonth: 412 } });
-  const { getCurrentRoute } = await renderSettings({ account });
+
+  await renderSettings({ account });
+
   expect(await screen.findByText('412 of 1,200 minutes')).toBeOnTheScreen();
+});
+
+it('leads from the account to Plans', async () => {
+  const { getCurrentRoute } = await renderSettings();
 
   await pressButton('owner@example.com');
 
