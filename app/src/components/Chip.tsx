@@ -8,7 +8,6 @@ import { Text, type TextColor } from './Text';
 
 const VARIANTS = {
   surface: { className: 'bg-card', color: 'foreground' },
-  muted: { className: 'bg-input-background', color: 'foreground' },
   accent: { className: 'bg-selection', color: 'link' },
   selected: { className: 'bg-primary', color: 'on-primary' },
 } satisfies Record<string, { className: string; color: TextColor }>;

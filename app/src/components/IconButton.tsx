@@ -8,7 +8,6 @@ import { Icon } from './Icon';
 const VARIANTS = {
   plain: { className: 'bg-transparent', color: 'link' },
   filled: { className: 'bg-primary', color: 'on-primary' },
-  surface: { className: 'bg-card', color: 'foreground' },
 } satisfies Record<string, { className: string; color: ColorName }>;
 
 interface IconButtonProps {
@@ -20,7 +19,6 @@ interface IconButtonProps {
   size?: 'medium' | 'large';
   isFilled?: boolean;
   isDisabled?: boolean;
-  className?: string;
 }
 
 export function IconButton({
@@ -32,7 +30,6 @@ export function IconButton({
   size = 'medium',
   isFilled,
   isDisabled = false,
-  className,
 }: IconButtonProps): ReactElement {
   return (
     <Pressable
@@ -45,7 +42,6 @@ export function IconButton({
         size === 'large' ? 'h-14 w-14' : 'h-11 w-11',
         VARIANTS[variant].className,
         isDisabled && 'opacity-40',
-        className,
       )}
     >
       <Icon icon={icon} color={color} size={size === 'large' ? 24 : 22} isFilled={isFilled} />

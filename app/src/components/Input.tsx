@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 import { joinClassNames } from './class-names';
@@ -8,7 +8,6 @@ export interface InputProps extends TextInputProps {
   'aria-label': string;
   /** The BCP-47 tag of the text, which decides its direction. */
   language?: string | null;
-  ref?: Ref<TextInput>;
 }
 
 /** A themed TextInput without a background or a visible label. */

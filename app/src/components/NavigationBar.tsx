@@ -11,8 +11,6 @@ const LEADING_ICONS = { back: ChevronLeft, close: X, collapse: ChevronDown };
 
 interface NavigationBarProps {
   leading?: keyof typeof LEADING_ICONS;
-  /** Defaults to going back. */
-  onLeadingPress?(): void;
   center?: ReactNode;
   /** The trailing buttons. */
   children?: ReactNode;
@@ -20,7 +18,6 @@ interface NavigationBarProps {
 
 export function NavigationBar({
   leading = 'back',
-  onLeadingPress,
   center,
   children,
 }: NavigationBarProps): ReactElement {
@@ -33,7 +30,7 @@ export function NavigationBar({
         icon={LEADING_ICONS[leading]}
         label={t(leading)}
         color={leading === 'back' ? 'link' : 'foreground'}
-        onPress={onLeadingPress ?? navigation.goBack}
+        onPress={navigation.goBack}
       />
       <View className="flex-1 items-center">{center}</View>
       <View className="min-w-11 flex-row items-center justify-end gap-1">{children}</View>

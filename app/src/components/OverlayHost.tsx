@@ -12,6 +12,7 @@ import {
   type SetStateAction,
 } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { useRequiredContext } from '../use-required-context';
 import { KeyboardAvoider } from './KeyboardAvoider';
 import { useToastDismissal } from './ToastProvider';
 
@@ -48,7 +49,7 @@ interface OverlayProps {
 
 export function Overlay({ isOpen, onDismiss, children }: OverlayProps): ReactElement {
   const id = useId();
-  const setOpenIds = useContext(SetOpenIdsContext);
+  const setOpenIds = useRequiredContext(SetOpenIdsContext, 'OverlayHost');
   const isTopmost = useContext(OpenIdsContext).at(-1) === id;
   // Toasts are drawn above overlays, where an earlier one would cover the buttons.
   useToastDismissal(isOpen);
@@ -58,8 +59,8 @@ export function Overlay({ isOpen, onDismiss, children }: OverlayProps): ReactEle
       return;
     }
     Keyboard.dismiss();
-    setOpenIds?.(openIds => [...openIds, id]);
-    return () => setOpenIds?.(openIds => openIds.filter(openId => openId !== id));
+    setOpenIds(openIds => [...openIds, id]);
+    return () => setOpenIds(openIds => openIds.filter(openId => openId !== id));
   }, [id, isOpen, setOpenIds]);
 
   const handleBackPress = useEffectEvent(() => {

@@ -12,7 +12,6 @@ interface RowProps {
   description?: string;
   value?: string;
   icon?: LucideIcon;
-  leading?: ReactNode;
   trailing?: ReactNode;
   onPress?(): void;
   hasChevron?: boolean;
@@ -29,7 +28,6 @@ export function Row({
   description,
   value,
   icon,
-  leading,
   trailing,
   onPress,
   hasChevron = false,
@@ -41,7 +39,6 @@ export function Row({
   const dimmedClassName = isDisabled ? 'opacity-40' : 'opacity-100';
   const content = (
     <>
-      {leading}
       {icon && (
         <View className={dimmedClassName}>
           <Icon icon={icon} color={isDestructive ? 'danger' : 'muted-foreground'} />

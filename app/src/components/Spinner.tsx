@@ -4,13 +4,8 @@ import { ActivityIndicator } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 
-interface SpinnerProps {
-  label?: string;
-  color?: ColorName;
-}
-
-export function Spinner({ label, color = 'muted-foreground' }: SpinnerProps): ReactElement {
+export function Spinner({ color = 'muted-foreground' }: { color?: ColorName }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  return <ActivityIndicator aria-label={label ?? t('loading')} color={colors[color]} />;
+  return <ActivityIndicator aria-label={t('loading')} color={colors[color]} />;
 }

@@ -10,7 +10,6 @@ const THUMB_TRAVEL = 20;
 
 interface SwitchRowProps {
   label: string;
-  description?: string;
   icon?: LucideIcon;
   value: boolean;
   onChange(value: boolean): void;
@@ -47,7 +46,6 @@ export function SwitchRow({
     <Pressable
       role="switch"
       aria-label={rowProps.label}
-      accessibilityHint={rowProps.description}
       aria-checked={value}
       disabled={isDisabled}
       onPress={() => onChange(!value)}

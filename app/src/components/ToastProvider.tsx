@@ -1,7 +1,6 @@
 import {
   createContext,
   useCallback,
-  useContext,
   useEffect,
   useState,
   type ReactElement,
@@ -106,10 +105,10 @@ export function useToast(): ShowToast {
 
 /** Hides the current toast each time `isTriggered` becomes true. */
 export function useToastDismissal(isTriggered: boolean): void {
-  const hideToast = useContext(HideToastContext);
+  const hideToast = useRequiredContext(HideToastContext, 'ToastProvider');
   useEffect(() => {
     if (isTriggered) {
-      hideToast?.();
+      hideToast();
     }
   }, [isTriggered, hideToast]);
 }

@@ -3,16 +3,14 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { resampleByMaximum } from '../audio/peaks';
-import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 
 interface WaveformProps {
-  /** Amplitudes from 0 to 255. Without any, the bars are flat. */
+  /** Amplitudes from 0 to MAX_PEAK. Without any, the bars are flat. */
   peaks: readonly number[];
   height: number;
-  /** The fraction of the bars, from the left, that is drawn in `color`. */
+  /** The fraction of the bars, from the left, that is drawn in the primary colour. */
   progress?: number;
-  color?: ColorName;
   barWidth?: number;
 }
 
@@ -21,7 +19,6 @@ export function Waveform({
   peaks,
   height,
   progress = 1,
-  color = 'primary',
   barWidth = 3,
 }: WaveformProps): ReactElement {
   const { colors } = useTheme();
@@ -44,7 +41,7 @@ export function Waveform({
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
     >
       <Svg width="100%" height={height} strokeWidth={barWidth} strokeLinecap="round">
-        <Path d={barPaths.slice(0, playedCount).join('')} stroke={colors[color]} />
+        <Path d={barPaths.slice(0, playedCount).join('')} stroke={colors.primary} />
         <Path d={barPaths.slice(playedCount).join('')} stroke={colors.border} />
       </Svg>
     </View>

@@ -10,7 +10,7 @@ import {
 import { StatusBar, useColorScheme, View } from 'react-native';
 import { THEME_COLORS, type ColorScheme, type ThemeColors } from './colors';
 
-export interface Theme {
+interface Theme {
   colorScheme: ColorScheme;
   colors: ThemeColors;
 }
