@@ -28,12 +28,12 @@ export const EMPTY_FIND_RESULT: FindResult = { matchCount: 0, activeMatchIndex: 
 const NoteViewContext = createContext<StoreApi<NoteViewState> | null>(null);
 
 interface NoteViewProviderProps {
-  initialFindRequest?: FindRequest | null;
+  initialFindRequest: FindRequest | null;
   children: ReactNode;
 }
 
 export function NoteViewProvider({
-  initialFindRequest = null,
+  initialFindRequest,
   children,
 }: NoteViewProviderProps): ReactElement {
   const [store] = useState(() =>

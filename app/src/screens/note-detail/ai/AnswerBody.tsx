@@ -31,7 +31,7 @@ export function AnswerBody({
   const { t } = useTranslation(['ai', 'common']);
   const getErrorMessage = useErrorMessage();
   const actions = useActions();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const playFrom = usePlayFrom(answer.noteId);
 
   function renderMarker(point: AnswerPoint, pointIndex: number): ReactElement | null {
@@ -41,7 +41,7 @@ export function AnswerBody({
           point={point}
           isDisabled={!isOwner}
           onChange={isChecked =>
-            actions.setAnswerPointChecked(answer.id, pointIndex, isChecked).catch(showError)
+            actions.setAnswerPointChecked(answer.id, pointIndex, isChecked).catch(showErrorToast)
           }
         />
       );
@@ -67,7 +67,7 @@ export function AnswerBody({
         <ErrorText message={getErrorMessage(answer.errorCode)} />
         {isOwner && (
           <Button
-            label={t('retry', { ns: 'common' })}
+            label={t('common:retry')}
             icon={RotateCw}
             variant="secondary"
             size="small"

@@ -21,14 +21,14 @@ interface AnswerButtonsProps {
 export function AnswerButtons({ answer, heading, isOwner }: AnswerButtonsProps): ReactElement {
   const { t } = useTranslation(['ai', 'common']);
   const actions = useActions();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const copyText = useCopyText();
   // An id instead of a flag, because the list recycles this component for other answers.
   const [deletingAnswerId, setDeletingAnswerId] = useState<string | null>(null);
 
   function deleteAnswer(): void {
     setDeletingAnswerId(null);
-    actions.deleteAnswer(answer.id).catch(showError);
+    actions.deleteAnswer(answer.id).catch(showErrorToast);
   }
 
   return (
@@ -53,7 +53,7 @@ export function AnswerButtons({ answer, heading, isOwner }: AnswerButtonsProps):
         isOpen={deletingAnswerId === answer.id}
         title={t('deletion.title')}
         message={t('deletion.message', { name: heading })}
-        confirmLabel={t('delete', { ns: 'common' })}
+        confirmLabel={t('common:delete')}
         onConfirm={deleteAnswer}
         onCancel={() => setDeletingAnswerId(null)}
       />

@@ -1,5 +1,4 @@
-import type { AiAnswer } from '@sayline/contracts';
-import { formatTimestamp } from '@sayline/contracts';
+import { formatTimestamp, type AiAnswer } from '@sayline/contracts';
 
 /** The text for the clipboard: `heading`, then one line per point with its times. */
 export function formatAnswer(answer: AiAnswer, heading: string): string {

@@ -40,11 +40,7 @@ export function FindBar({ title }: { title: string }): ReactElement {
   return (
     <>
       <View className="min-h-[52px] flex-row items-center gap-1 pl-1.5">
-        <IconButton
-          icon={ChevronLeft}
-          label={t('back', { ns: 'common' })}
-          onPress={navigation.goBack}
-        />
+        <IconButton icon={ChevronLeft} label={t('common:back')} onPress={navigation.goBack} />
         <SearchField
           label={t('find.label')}
           value={query}
@@ -54,7 +50,7 @@ export function FindBar({ title }: { title: string }): ReactElement {
           className="flex-1"
         />
         <Button
-          label={t('done', { ns: 'common' })}
+          label={t('common:done')}
           variant="plain"
           size="small"
           onPress={() => viewStore.setState({ findRequest: null })}

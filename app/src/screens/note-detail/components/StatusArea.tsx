@@ -99,9 +99,7 @@ export function StatusArea({ note, phase, onRetranscribe }: StatusAreaProps): Re
           title={t('status.failed.title')}
           message={isAudioFault ? cause : `${cause} ${t('status.failed.recordingIsSafe')}`}
         >
-          {renderButton(t('retry', { ns: 'common' }), () =>
-            actions.retryNote(note.id).catch(showErrorToast),
-          )}
+          {renderButton(t('common:retry'), () => actions.retryNote(note.id).catch(showErrorToast))}
         </StatusCard>
       );
     }
@@ -124,7 +122,7 @@ export function StatusArea({ note, phase, onRetranscribe }: StatusAreaProps): Re
           title={t('status.retranscriptionFailed.title')}
           message={t('status.retranscriptionFailed.message')}
         >
-          {renderButton(t('retry', { ns: 'common' }), onRetranscribe)}
+          {renderButton(t('common:retry'), onRetranscribe)}
         </StatusCard>
       );
     default: {

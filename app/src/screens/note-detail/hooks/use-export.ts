@@ -63,7 +63,6 @@ export function useExport(note: LocalNote): NoteExport {
   }
 
   const exportNote = useMutation({
-    networkMode: 'always',
     mutationFn: async (request: ExportRequest) => shareSheet.shareFile(await createFile(request)),
     onSettled: () => setDownloadFraction(null),
   });

@@ -50,13 +50,13 @@ export function SkipButton({
   direction: SkipDirection;
 }): ReactElement {
   const { t } = useTranslation('note');
-  const skip = useSkip(note);
+  const skipPlayback = useSkip(note);
 
   return (
     <Pressable
       role="button"
       aria-label={t(`player.skip.${direction}`, { seconds: SKIP_SEC })}
-      onPress={() => skip(direction)}
+      onPress={() => skipPlayback(direction)}
       className="h-11 w-11 items-center justify-center active:opacity-60"
     >
       <Icon icon={direction === 'back' ? RotateCcw : RotateCw} size={30} strokeWidth={1.6} />

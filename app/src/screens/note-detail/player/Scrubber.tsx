@@ -20,7 +20,7 @@ interface ScrubberProps {
 export function Scrubber({ note, isCompact }: ScrubberProps): ReactElement {
   const { t } = useTranslation('note');
   const { formatSpokenDuration } = useFormatters();
-  const skip = useSkip(note);
+  const skipPlayback = useSkip(note);
   const [draggedSec, setDraggedSec] = useState<number | null>(null);
   const playerSec = usePlayerState(state => Math.floor((state.positionsMs[note.id] ?? 0) / 1000));
   const positionSec = draggedSec ?? playerSec;
@@ -40,7 +40,7 @@ export function Scrubber({ note, isCompact }: ScrubberProps): ReactElement {
       })}
       accessibilityActions={ADJUST_ACTIONS}
       onAccessibilityAction={event =>
-        skip(event.nativeEvent.actionName === 'increment' ? 'forward' : 'back')
+        skipPlayback(event.nativeEvent.actionName === 'increment' ? 'forward' : 'back')
       }
       className={isCompact ? 'flex-1' : undefined}
     >

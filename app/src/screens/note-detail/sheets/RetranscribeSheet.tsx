@@ -34,7 +34,7 @@ export function RetranscribeSheet({ note, isOpen, onClose }: NoteSheetProps): Re
         title={t('menu.retranscribe')}
         description={t('retranscribe.description')}
         languageCodes={transcriptionLanguages}
-        value={note.retranscription?.language ?? getTranscriptLanguage(note) ?? undefined}
+        value={note.retranscription?.language ?? getTranscriptLanguage(note)}
         onSelect={setLanguage}
       />
       {language !== null && (

@@ -65,7 +65,7 @@ export function SegmentSheets({
       icon: Pencil,
       onPress: () => onChange({ row, sheet: 'correction' }),
     },
-    { label: t('copy', { ns: 'common' }), icon: Copy, onPress: () => copyText(row.text) },
+    { label: t('common:copy'), icon: Copy, onPress: () => copyText(row.text) },
     note.isOwn && {
       label: t(bookmarks ? 'bookmarks.remove' : 'bookmarks.add'),
       icon: BookmarkIcon,

@@ -126,7 +126,7 @@ function LinkCard({ link }: { link: ShareLink }): ReactElement {
         onPress={() => shareSheet.shareMessage(link.url).catch(showErrorToast)}
       />
       <Button
-        label={t('copy', { ns: 'common' })}
+        label={t('common:copy')}
         accessibilityLabel={t('copyLink')}
         icon={Copy}
         size="small"

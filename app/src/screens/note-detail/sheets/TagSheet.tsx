@@ -61,7 +61,7 @@ function TagForm({ note, allTags, onClose }: TagFormProps): ReactElement {
 
   async function addTypedTag(): Promise<boolean> {
     if (countCodePoints(name) > MAX_TAG_NAME_LENGTH) {
-      setError(t('textPrompt.tooLong', { ns: 'common', count: MAX_TAG_NAME_LENGTH }));
+      setError(t('common:textPrompt.tooLong', { count: MAX_TAG_NAME_LENGTH }));
       return false;
     }
     return name === '' || applyChange(actions.addTag(note.id, name));
@@ -119,7 +119,7 @@ function TagForm({ note, allTags, onClose }: TagFormProps): ReactElement {
           </Text>
         )}
       </View>
-      <Button label={t('done', { ns: 'common' })} onPress={finishEditing} />
+      <Button label={t('common:done')} onPress={finishEditing} />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { usePlayerState } from '../../../audio/player/PlayerProvider';
 import { findIndexAt, type Block } from './blocks';
 
 /** The player's position in the note, or null while it rests at the start. */
-export function getCurrentPositionMs(state: PlayerState, noteId: string): number | null {
+function getCurrentPositionMs(state: PlayerState, noteId: string): number | null {
   const positionMs = state.positionsMs[noteId] ?? 0;
   const hasStarted = positionMs > 0 || isPlaybackActive(state.playback, noteId);
   return hasStarted ? positionMs : null;

@@ -3,7 +3,6 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { isPlaybackActive, type PlayerState } from '../../../audio/player/player-state';
 import { usePlayer } from '../../../audio/player/PlayerProvider';
 import type { BlockScroller } from './use-block-scroller';
-import { getCurrentPositionMs } from './use-current-row';
 
 interface FollowPlayback {
   isFollowing: boolean;
@@ -47,10 +46,7 @@ export function useFollowPlayback(noteId: string, scroller: BlockScroller): Foll
     stopFollowing: () => setIsFollowing(false),
     resumeFollowing() {
       setIsFollowing(true);
-      scroller.scrollToPosition(
-        getCurrentPositionMs(player.store.getState(), noteId) ?? 0,
-        isAnimated,
-      );
+      scroller.scrollToPosition(player.store.getState().positionsMs[noteId] ?? 0, isAnimated);
     },
   };
 }

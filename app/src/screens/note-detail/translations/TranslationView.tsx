@@ -36,7 +36,7 @@ export function TranslationView({
           <Banner
             tone="warning"
             message={t('updateFailed')}
-            action={onRetry && { label: t('retry', { ns: 'common' }), onPress: onRetry }}
+            action={onRetry && { label: t('common:retry'), onPress: onRetry }}
           />
         )}
         <RowGroup>

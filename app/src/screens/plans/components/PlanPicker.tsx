@@ -61,7 +61,7 @@ export function PlanPicker({ initialPlan, flow }: PlanPickerProps): ReactElement
           <Banner
             tone="danger"
             message={t('pricesFailed')}
-            action={{ label: t('retry', { ns: 'common' }), onPress: reload }}
+            action={{ label: t('common:retry'), onPress: reload }}
           />
         )}
         <SegmentedControl

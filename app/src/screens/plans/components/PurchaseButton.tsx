@@ -21,7 +21,7 @@ export function PurchaseButton({ productId, hasPrice, flow }: PurchaseButtonProp
   if (state.status === 'unverified') {
     return (
       <Button
-        label={t('retry', { ns: 'common' })}
+        label={t('common:retry')}
         isDisabled={!isOnline}
         onPress={() => flow.retryVerification(state.productId, state.transaction)}
       />

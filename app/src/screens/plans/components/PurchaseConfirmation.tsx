@@ -32,7 +32,7 @@ export function PurchaseConfirmation({ plan }: { plan: PaidPlan }): ReactElement
           />
         )}
         <Button
-          label={t('done', { ns: 'common' })}
+          label={t('common:done')}
           variant={plan === 'teams' ? 'plain' : 'primary'}
           onPress={navigation.goBack}
         />

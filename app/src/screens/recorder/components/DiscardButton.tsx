@@ -1,5 +1,5 @@
 import { formatDuration } from '@sayline/contracts';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecorder, useRecorderState } from '../../../audio/use-recorder';
@@ -21,7 +21,7 @@ export function DiscardButton(): ReactElement {
   return (
     <>
       <IconButton
-        icon={Trash2}
+        icon={Trash}
         label={t('discard.label')}
         color="muted-foreground"
         onPress={() => setIsConfirming(true)}

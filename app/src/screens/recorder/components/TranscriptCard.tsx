@@ -24,8 +24,8 @@ export function TranscriptCard({ noteId }: { noteId: string | null }): ReactElem
   const { paragraphs, languageDetected, notice } = useLiveTranscript(noteId);
   const languageRequested = useRecorderState(state => state.language);
   const language = getTranscriptLanguage({ languageRequested, languageDetected });
-  const scrollView = useRef<ScrollView>(null);
-  const scrollToEnd = (): void => scrollView.current?.scrollToEnd();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollToEnd = (): void => scrollViewRef.current?.scrollToEnd();
 
   return (
     <View className="grow rounded-card bg-card px-4 pb-3">
@@ -58,7 +58,7 @@ export function TranscriptCard({ noteId }: { noteId: string | null }): ReactElem
         <View className="min-h-[52px] grow">
           {/* Positioned absolutely, so that long text scrolls instead of growing the card. */}
           <ScrollView
-            ref={scrollView}
+            ref={scrollViewRef}
             nestedScrollEnabled
             tabIndex={0}
             onContentSizeChange={scrollToEnd}

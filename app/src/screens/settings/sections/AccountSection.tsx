@@ -17,7 +17,7 @@ export function AccountSection(): ReactElement {
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const { user } = useAccount();
-  const plan = t(`names.${user.plan}`, { ns: 'plans' });
+  const plan = t(`plans:names.${user.plan}`);
   const usage = { used: user.minutesUsedThisMonth, limit: MONTHLY_LIMIT_MINUTES[user.plan] };
 
   return (

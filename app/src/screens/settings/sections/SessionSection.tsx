@@ -1,5 +1,5 @@
 import LogOut from 'lucide-react-native/icons/log-out';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -50,7 +50,7 @@ export function SessionSection(): ReactElement {
         />
         <ConfirmedActionRow
           label={t('deleteAccount.label')}
-          icon={Trash2}
+          icon={Trash}
           title={t('deleteAccount.title')}
           message={deletionParagraphs.join('\n\n')}
           isDestructive

@@ -24,7 +24,7 @@ export function TeamPlanPrompt(): ReactElement {
       })}
     >
       <Button
-        label={t('seePlans', { ns: 'common' })}
+        label={t('common:seePlans')}
         variant={isInvited ? 'secondary' : 'primary'}
         onPress={() => navigation.navigate('Plans', { plan: 'teams' })}
       />
