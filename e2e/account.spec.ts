@@ -98,15 +98,17 @@ test('signing in again after deleting the account starts empty', async ({
   expect((await user.send('getAccount')).status).toBe(401);
 });
 
-test('Settings and Plans have no serious accessibility violation', async ({
-  phone,
-  page,
-  user,
-}) => {
+test('Settings has no serious accessibility violation', async ({ phone, page, user }) => {
   await phone.signIn({ email: user.email });
   await phone.openTab('Settings');
-  expect(await findAccessibilityViolations(page)).toEqual([]);
+  await expect(phone.getButton('Vocabulary, None')).toBeVisible();
 
+  expect(await findAccessibilityViolations(page)).toEqual([]);
+});
+
+test('Plans has no serious accessibility violation', async ({ phone, page, user }) => {
+  await phone.signIn({ email: user.email });
+  await phone.openTab('Settings');
   await page.getByRole('button', { name: user.email }).click();
   await expect(phone.getButton('Continue with Solo')).toBeEnabled();
 

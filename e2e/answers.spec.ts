@@ -1,15 +1,12 @@
-import { generateToneSpeech } from '@sayline/dev/models/speech/tone-speech';
-import { encodeAudio } from '@sayline/dev/models/speech/encode-audio';
-import { insertDoneNote } from '@sayline/dev/server/insert-done-note';
 import { LanguageModelError } from '@sayline/server/src/inference/language-model';
 import { findAccessibilityViolations } from './support/accessibility';
 import { expect, test } from './support/fixtures';
+import { insertSampleNote } from './support/sample-note';
 
 const SEGMENTS = ['Good morning.', 'I will write the release notes.', 'The beta ships on Friday.'];
 
 test.beforeEach(async ({ phone, server, user }) => {
-  const audio = await encodeAudio(generateToneSpeech({ durationSec: 15 }).samples, 'm4a');
-  await insertDoneNote(server.context, { ownerId: user.id, segments: SEGMENTS, audio });
+  await insertSampleNote(server, { ownerId: user.id, title: 'Launch review', segments: SEGMENTS });
   await phone.signIn({ email: user.email });
   await phone.openNote('Launch review');
   await phone.openTab('AI');
@@ -36,7 +33,6 @@ test('acceptance 8: action items are saved, and still there after a restart', as
   await phone.openTab('AI');
 
   await expect(actionItem).toBeVisible();
-  expect(await findAccessibilityViolations(page)).toEqual([]);
 });
 
 test('the time in an answer plays the recording from there', async ({ phone, page }) => {
@@ -75,4 +71,11 @@ test('Retry finishes a failed answer', async ({ phone, page, server }) => {
 
   await expect(page.getByText('The beta ships on Friday.', { exact: true })).toBeVisible();
   await expect(page.getByText('When is the beta?')).toHaveCount(1);
+});
+
+test('the AI tab has no serious accessibility violation', async ({ phone, page }) => {
+  await phone.pressButton('Action items');
+  await expect(page.getByRole('checkbox', { name: 'release notes' })).toBeVisible();
+
+  expect(await findAccessibilityViolations(page)).toEqual([]);
 });

@@ -1,5 +1,4 @@
 import { insertDoneNote } from '@sayline/dev/server/insert-done-note';
-import { createSpeechFile } from './support/audio-files';
 import { expect, test } from './support/fixtures';
 import { getOnlyServerNote } from './support/server-notes';
 
@@ -23,7 +22,7 @@ test('a student tags lectures from the list, and looks one up while recording', 
       ['Week 1', ' Bio\u00A0101 '],
       ['Week 2', 'ＢＩＯ １０１'],
     ]) {
-      await phone.getNoteCard(title).click({ delay: 800 });
+      await phone.longPress(phone.getNoteCard(title));
       await phone.pressButton('Tags');
       await page.getByRole('textbox', { name: 'Tag name' }).fill(name);
       await phone.pressButton('Done');
@@ -92,24 +91,4 @@ test('a journalist checks a pasted quote, corrects it and asks about it', async 
     segments: [{}, { text: 'We didn’t sell the café' }, {}],
     answers: [{ prompt: 'Did they sell the café?' }],
   });
-});
-
-test('an import over the limit is not uploaded until the user upgrades', async ({
-  phone,
-  page,
-  user,
-}) => {
-  const file = await createSpeechFile('Lecture.m4a', { durationSec: 70 });
-  await phone.signIn({ email: user.email, minutesUsedThisMonth: 29 });
-  await phone.pickFile(file);
-  await expect(page.getByText(/^M4A · 1:10 · /)).toBeVisible();
-  await phone.pressButton('Transcribe');
-  await expect(phone.getButton('See plans')).toBeVisible();
-  expect((await getOnlyServerNote(user)).note.audioByteCount).toBe(0);
-
-  await phone.pressButton('See plans');
-  await phone.pressButton('Continue with Solo');
-  await phone.pressButton('Done');
-
-  await expect(page.getByText(/Good morning/).last()).toBeVisible();
 });

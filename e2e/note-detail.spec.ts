@@ -59,7 +59,7 @@ test.describe('a short note', () => {
     await phone.pressButton('Play');
     await expect.poll(() => getPositionSec(page), { intervals: [100] }).toBeGreaterThan(5);
     await phone.pressButton('Pause');
-    await page.getByRole('button', { name: '00:05 It travels' }).click({ delay: 800 });
+    await phone.longPress(page.getByRole('button', { name: '00:05 It travels' }));
     await page.getByRole('dialog').getByRole('button', { name: 'Correct' }).click();
     await page.getByRole('textbox', { name: 'Text at 00:05' }).fill('It travels to the membrane.');
     await phone.pressButton('Save');

@@ -48,13 +48,9 @@ test('search works after an offline restart', async ({ phone, page }) => {
   ).toBeVisible();
 });
 
-test('a swipe deletes a note after confirmation, and Undo restores it', async ({ phone, page }) => {
+test('a swipe deletes a note after confirmation, and Undo restores it', async ({ phone }) => {
   const card = phone.getNoteCard('Roof repair');
-  await card.hover({ position: { x: 320, y: 20 } });
-  const { x, y } = (await card.boundingBox())!;
-  await page.mouse.down();
-  await page.mouse.move(x + 100, y + 20, { steps: 10 });
-  await page.mouse.up();
+  await phone.swipeLeft(card);
 
   await phone.pressButton('Delete');
   await phone.pressButton('Delete note');

@@ -39,7 +39,6 @@ test('acceptance 6: French has the same segment count, and English is refused', 
 
   await expect(page.getByRole('alert')).toContainText('already in this language');
   await expect(page.getByRole('checkbox')).toHaveText(['French']);
-  expect(await findAccessibilityViolations(page)).toEqual([]);
 });
 
 test('a correction on another phone updates the translation', async ({
@@ -75,4 +74,17 @@ test('the translation of a 4-hour note renders only the rows in view', async ({
 
   await expect(getTranslatedRows(page).first()).toContainText('Item 0');
   expect(await getTranslatedRows(page).count()).toBeLessThan(50);
+});
+
+test('the Translations tab has no serious accessibility violation', async ({
+  phone,
+  page,
+  server,
+  user,
+}) => {
+  await openTranslationsTab({ phone, server, user }, ['One.', 'Two.']);
+  await translateInto(phone, 'French');
+  await expect(getTranslatedRows(page)).toHaveCount(2);
+
+  expect(await findAccessibilityViolations(page)).toEqual([]);
 });

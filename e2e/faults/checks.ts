@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { getFullText } from '@sayline/contracts';
+import { GENERATED_TITLE, translateText } from '@sayline/dev/testing/cluster/models';
 import { notes } from '@sayline/server/src/database/schema/notes';
 import { getChargedSeconds } from '@sayline/server/src/usage/usage-ledger';
 import type { Cluster } from './cluster';
-import { GENERATED_TITLE, translateText } from '@sayline/dev/testing/cluster/models';
 import type { Resumption } from './job-queue';
 import { readSpokenText } from './recordings';
 import type { Scenario } from './scenario';
 
 const MAX_RESUME_MS = 30_000;
-/** One from each script. None occurs in the server's own messages. */
+/** At least one from each recording. None occurs in the server's own messages. */
 const SPOKEN_PHRASES = ['planning meeting', 'revised schedule', 'presupuesto', 'printemps'];
 
 export interface RunResult {

@@ -4,16 +4,16 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 import { ScriptedLanguageModel } from '@sayline/dev/models/language/scripted-language-model';
 import { ScriptedRecognizer } from '@sayline/dev/models/speech/scripted-recognizer';
 import { openDevContext } from '@sayline/dev/server/dev-context';
-import { createTemporaryEnvironment } from '@sayline/dev/testing/server/temporary-environment';
+import { HANG_DURATION_MS, ModelServer } from '@sayline/dev/testing/cluster/model-server';
+import { chatModel, createSpeechModel } from '@sayline/dev/testing/cluster/models';
 import {
   buildTemporaryServer,
   getProcessVariables,
 } from '@sayline/dev/testing/cluster/production-build';
+import { SupervisedProcess } from '@sayline/dev/testing/cluster/supervised-process';
+import { createTemporaryEnvironment } from '@sayline/dev/testing/server/temporary-environment';
 import { closeServerContext, type ServerContext } from '@sayline/server/src/context';
 import { sql } from 'drizzle-orm';
-import { HANG_DURATION_MS, ModelServer } from '@sayline/dev/testing/cluster/model-server';
-import { chatModel, createSpeechModel } from '@sayline/dev/testing/cluster/models';
-import { SupervisedProcess } from '@sayline/dev/testing/cluster/supervised-process';
 
 /** Keeps jobs running long enough for a fault to interrupt them. */
 const MODEL_LATENCY_MS = 500;

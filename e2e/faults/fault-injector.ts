@@ -1,22 +1,22 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Cluster } from './cluster';
-import { PHASES, type Fault, type FaultKind } from './fault-plan';
-import { measureResumption, type Resumption } from './job-queue';
 import {
   HANG_DURATION_MS,
   sendBody,
   type ModelFailure,
 } from '@sayline/dev/testing/cluster/model-server';
 import type { SupervisedProcess } from '@sayline/dev/testing/cluster/supervised-process';
-import type { Traffic } from './traffic';
 import { waitUntil } from '@sayline/dev/testing/cluster/wait-until';
+import type { Cluster } from './cluster';
+import { PHASES, type Fault, type FaultKind } from './fault-plan';
+import { measureResumption, type Resumption } from './job-queue';
+import type { Traffic } from './traffic';
 
 /** Between the faults of one phase. The phases run at the same time, so their faults overlap. */
 const FAULT_INTERVAL_MS = 2500;
 const PROGRESS_FAULT_COUNT = 25;
 const DATABASE_CUT_INTERVAL_MS = 100;
 
-const hang: ModelFailure = response => {
+const holdResponse: ModelFailure = response => {
   setTimeout(() => response.destroy(), HANG_DURATION_MS).unref();
 };
 
@@ -46,7 +46,7 @@ export class FaultInjector {
     kill_api: fault => this.killProcess(this.cluster.apis, fault),
     cut_database: fault => this.cutDatabase(fault),
     fail_storage: fault => this.failStorage(fault),
-    model_hang: fault => this.failModel(fault, hang),
+    model_hang: fault => this.failModel(fault, holdResponse),
     model_429: fault => this.failModel(fault, createHttpFailure(429)),
     model_500: fault => this.failModel(fault, createHttpFailure(500)),
     model_garbage: fault => this.failModel(fault, selectVariant(GARBAGE_FAILURES, fault)),

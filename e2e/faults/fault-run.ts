@@ -1,3 +1,4 @@
+import { waitUntil } from '@sayline/dev/testing/cluster/wait-until';
 import { waitForEmptyQueue } from '@sayline/dev/testing/server/test-server';
 import type { RunResult } from './checks';
 import type { Cluster } from './cluster';
@@ -7,7 +8,6 @@ import { skipBackoff } from './job-queue';
 import { createRecordings, type Recording } from './recordings';
 import { planScenario, Scenario } from './scenario';
 import { Traffic } from './traffic';
-import { waitUntil } from '@sayline/dev/testing/cluster/wait-until';
 
 const SIMULTANEOUS_USER_COUNT = 10;
 const MAX_SCENARIO_COUNT_PER_SEED = 100_000;

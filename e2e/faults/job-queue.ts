@@ -1,6 +1,6 @@
+import { waitUntil } from '@sayline/dev/testing/cluster/wait-until';
 import type { Database } from '@sayline/server/src/database/database';
 import { sql } from 'drizzle-orm';
-import { waitUntil } from '@sayline/dev/testing/cluster/wait-until';
 
 export interface Resumption {
   durationMs: number;

@@ -64,16 +64,16 @@ const interruption = Promise.race(['SIGINT', 'SIGTERM'].map(name => once(process
     throw new Error('Interrupted');
   },
 );
-const bound = <Value>(work: Promise<Value>): Promise<Value> =>
+const raceWithTimeout = <Value>(work: Promise<Value>): Promise<Value> =>
   Promise.race([work, timeout, interruption]);
 
 const isFinished = await runCheck('every user and every job finishes', () =>
-  bound(run.execute(planFaults(faultCount, seed))),
+  raceWithTimeout(run.execute(planFaults(faultCount, seed))),
 );
 if (isFinished) {
   const result = await run.getResult();
   for (const [title, check] of Object.entries(CHECKS)) {
-    await runCheck(title, () => bound(check(result)));
+    await runCheck(title, () => raceWithTimeout(check(result)));
   }
   printTotals(result);
 }

@@ -1,9 +1,9 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import type { NoteSource } from '@sayline/contracts';
 import { encodeAudio, type AudioFormat } from '@sayline/dev/models/speech/encode-audio';
 import { getScriptWord, type ScriptLanguage } from '@sayline/dev/models/speech/scripts';
 import { generateToneSpeech, readToneWords } from '@sayline/dev/models/speech/tone-speech';
-import type { NoteSource } from '@sayline/contracts';
 import { decodeFileWindows } from '@sayline/server/src/audio/decode-audio';
 import { withTemporaryDirectory } from '@sayline/server/src/audio/temporary-directory';
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Note, RouteName, Segment, Translation } from '@sayline/contracts';
 import { prepareTestAccount } from '@sayline/dev/server/test-accounts';
+import { waitUntil } from '@sayline/dev/testing/cluster/wait-until';
 import type { TestResponse } from '@sayline/dev/testing/server/test-client';
 import { buildNoteFields } from '@sayline/dev/testing/server/test-user';
 import { createSession } from '@sayline/server/src/accounts/sessions';
@@ -10,7 +11,6 @@ import fc from 'fast-check';
 import { drawSample, type Phase } from './fault-plan';
 import type { Recording } from './recordings';
 import type { Traffic, TrafficRequest } from './traffic';
-import { waitUntil } from '@sayline/dev/testing/cluster/wait-until';
 
 const PART_INTERVAL_MS = 150;
 const TARGET_LANGUAGE = 'de';
@@ -18,7 +18,7 @@ const TARGET_LANGUAGE = 'de';
 const STAGES = ['uploading', 'transcribing', 'translating', 'finished'] as const;
 type Stage = (typeof STAGES)[number];
 
-export interface ScenarioPlan {
+interface ScenarioPlan {
   recording: Recording;
   partByteCount: number;
   /** Null keeps the note. */

@@ -1,13 +1,13 @@
 import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { RouteName } from '@sayline/contracts';
+import type { SupervisedProcess } from '@sayline/dev/testing/cluster/supervised-process';
 import {
   TestClient,
   type TestRequest,
   type TestResponse,
 } from '@sayline/dev/testing/server/test-client';
 import { PHASES, type Phase } from './fault-plan';
-import type { SupervisedProcess } from '@sayline/dev/testing/cluster/supervised-process';
 
 const RETRY_DELAY_MS = 300;
 

@@ -1,6 +1,6 @@
 import { test } from './support/fixtures';
 import { QUESTIONS } from './support/model-script';
-import { NOTES } from './support/sample-library';
+import { NOTES } from './support/sample-notes';
 import { t } from './support/variant';
 
 test('asking', async ({ phone, page, user, library }) => {

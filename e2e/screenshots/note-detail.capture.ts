@@ -1,6 +1,6 @@
 import { SMALL_VIEWPORT } from './support/capturing-phone';
 import { test } from './support/fixtures';
-import { NOTES } from './support/sample-library';
+import { NOTES } from './support/sample-notes';
 import { t } from './support/variant';
 
 test('reading', async ({ phone, page, user, library }) => {

@@ -1,5 +1,5 @@
 import { test } from './support/fixtures';
-import { NOTES } from './support/sample-library';
+import { NOTES } from './support/sample-notes';
 import { t } from './support/variant';
 
 test('first use', async ({ phone, page, server, user }) => {

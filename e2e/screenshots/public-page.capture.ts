@@ -1,6 +1,6 @@
 import type { TestUser } from '@sayline/dev/testing/server/test-user';
 import { test } from './support/fixtures';
-import { NOTES } from './support/sample-library';
+import { NOTES } from './support/sample-notes';
 
 async function shareNote(owner: TestUser, noteId: string, includeAudio: boolean): Promise<string> {
   const { url } = await owner.call('shareNote', { params: { noteId }, body: { includeAudio } });

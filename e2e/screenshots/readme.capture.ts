@@ -4,7 +4,7 @@ import { test } from './support/fixtures';
 import { scriptLiveTranscript } from './support/live-transcript';
 import { QUESTIONS } from './support/model-script';
 import { waitForLayout } from './support/page-checks';
-import { NOTES } from './support/sample-library';
+import { NOTES } from './support/sample-notes';
 import { MEETING_LINES } from './support/sample-texts';
 
 async function writeImage(page: Page, name: string, colorScheme: 'light' | 'dark'): Promise<void> {

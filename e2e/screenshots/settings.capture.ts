@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { test } from './support/fixtures';
-import { NOTES } from './support/sample-library';
+import { NOTES } from './support/sample-notes';
 import { t } from './support/variant';
 
 test('settings', async ({ phone, page }) => {

@@ -1,6 +1,7 @@
 import { addTeamMember, expirePlan, inviteToTeam } from '@sayline/dev/testing/server/test-teams';
 import { test } from './support/fixtures';
-import { NOTES, SampleLibrary } from './support/sample-library';
+import { SampleLibrary } from './support/sample-library';
+import { NOTES } from './support/sample-notes';
 import { t } from './support/variant';
 
 test('owner', async ({ phone, page, server }) => {

@@ -1,6 +1,6 @@
 import { test } from './support/fixtures';
 import { FAILING_LANGUAGE, PENDING_LANGUAGE } from './support/model-script';
-import { NOTES } from './support/sample-library';
+import { NOTES } from './support/sample-notes';
 import { t } from './support/variant';
 
 test('translating', async ({ phone, page, user, library }) => {

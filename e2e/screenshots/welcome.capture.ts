@@ -1,5 +1,5 @@
 import { test } from './support/fixtures';
-import { NOTES } from './support/sample-library';
+import { NOTES } from './support/sample-notes';
 import { t } from './support/variant';
 
 test('signing in', async ({ phone, page, server, user }) => {

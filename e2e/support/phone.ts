@@ -8,7 +8,9 @@ declare global {
   }
 }
 
-export interface LaunchOptions {
+const LONG_PRESS_MS = 900;
+
+interface LaunchOptions {
   language?: string;
   textScale?: number;
 }
@@ -43,8 +45,8 @@ export class Phone {
   }
 
   /** Launches the app and signs in, which ends on the Notes tab. */
-  async signIn(login: TestLogin, options?: LaunchOptions): Promise<void> {
-    await this.launch(options);
+  async signIn(login: TestLogin): Promise<void> {
+    await this.launch();
     await this.setScenario({ login });
     await this.page.getByRole('button', { name: 'Google' }).click();
     await expect(this.page.getByRole('tablist')).toBeVisible();
@@ -60,6 +62,18 @@ export class Phone {
 
   async pressButton(name: string): Promise<void> {
     await this.getButton(name).click();
+  }
+
+  async longPress(control: Locator): Promise<void> {
+    await control.click({ delay: LONG_PRESS_MS });
+  }
+
+  async swipeLeft(control: Locator): Promise<void> {
+    await control.hover({ position: { x: 300, y: 20 } });
+    const { y } = await control.evaluate(element => element.getBoundingClientRect().toJSON());
+    await this.page.mouse.down();
+    await this.page.mouse.move(100, y + 20, { steps: 10 });
+    await this.page.mouse.up();
   }
 
   /** Selects a tab of the tab bar or of Note Detail. */

@@ -19,7 +19,7 @@ const server = await setUpTestServer();
 const SEGMENTS = ['We need to send the schedule.', 'Please book the room.'];
 const TAG_NAMES = ['lecture', ' LECTURE', 'idea', 'Idea', 'work'];
 
-const pick = (items, index) => items[index % items.length];
+const selectItem = (items, index) => items[index % items.length];
 const sortById = items => items.toSorted((a, b) => a.id.localeCompare(b.id));
 const listNotes = async ({ database, noteReader }) =>
   (await database.read(db => noteReader.listNotes(db, { scope: 'own' }, 1000))).notes;
@@ -64,39 +64,44 @@ function ignoreOffline(error) {
   }
 }
 
-/** Each step gets a phone, one of its notes, tags and answers where it has any, and a number. */
+/** Each step gets a phone, a random `variant`, and a note, tag and answer where the phone has one. */
 const STEPS = {
   createNote: ({ phone }) => importTestAudio(phone),
-  deleteNote: ({ phone, note, n }) => note && n % 3 === 0 && deleteNow(phone, note.id),
-  setTitle: ({ actions, note, n }) => note && actions.updateNote(note.id, { title: `Title ${n}` }),
-  setMode: ({ actions, note, n }) =>
-    note && actions.updateNote(note.id, { mode: pick(['quick', 'meeting'], n) }),
-  correct: ({ actions, note, n }) =>
-    note?.segmentCount && actions.correctSegment(note.id, n % 2, `Text ${n}.`),
-  addBookmark: ({ actions, note, n }) => note && actions.addBookmark(note.id, n),
-  deleteBookmark: ({ actions, note, n }) =>
-    note?.bookmarks.length && actions.deleteBookmark(note.id, pick(note.bookmarks, n).id),
-  addTag: ({ actions, note, n }) => note && actions.addTag(note.id, pick(TAG_NAMES, n)),
+  deleteNote: ({ phone, note, variant }) => note && variant % 3 === 0 && deleteNow(phone, note.id),
+  setTitle: ({ actions, note, variant }) =>
+    note && actions.updateNote(note.id, { title: `Title ${variant}` }),
+  setMode: ({ actions, note, variant }) =>
+    note && actions.updateNote(note.id, { mode: selectItem(['quick', 'meeting'], variant) }),
+  correct: ({ actions, note, variant }) =>
+    note?.segmentCount && actions.correctSegment(note.id, variant % 2, `Text ${variant}.`),
+  addBookmark: ({ actions, note, variant }) => note && actions.addBookmark(note.id, variant),
+  deleteBookmark: ({ actions, note, variant }) =>
+    note?.bookmarks.length &&
+    actions.deleteBookmark(note.id, selectItem(note.bookmarks, variant).id),
+  addTag: ({ actions, note, variant }) =>
+    note && actions.addTag(note.id, selectItem(TAG_NAMES, variant)),
   attachTag: ({ actions, note, tag }) => note && tag && actions.attachTag(note.id, tag.id),
   detachTag: ({ actions, note, tag }) => note && tag && actions.detachTag(note.id, tag.id),
-  renameTag: ({ actions, tag, n }) => tag && actions.renameTag(tag.id, pick(TAG_NAMES, n)),
-  deleteTag: ({ actions, tag, n }) => tag && n % 2 === 0 && actions.deleteTag(tag.id),
-  checkPoint: ({ actions, answer, n }) =>
-    answer && actions.setAnswerPointChecked(answer.id, 0, n % 2 === 0),
-  deleteAnswer: ({ actions, answer, n }) =>
-    answer && n % 3 === 0 && actions.deleteAnswer(answer.id),
-  setVocabulary: ({ actions, n }) => actions.updateSettings({ vocabulary: [`term ${n}`] }),
+  renameTag: ({ actions, tag, variant }) =>
+    tag && actions.renameTag(tag.id, selectItem(TAG_NAMES, variant)),
+  deleteTag: ({ actions, tag, variant }) => tag && variant % 2 === 0 && actions.deleteTag(tag.id),
+  checkPoint: ({ actions, answer, variant }) =>
+    answer && actions.setAnswerPointChecked(answer.id, 0, variant % 2 === 0),
+  deleteAnswer: ({ actions, answer, variant }) =>
+    answer && variant % 3 === 0 && actions.deleteAnswer(answer.id),
+  setVocabulary: ({ actions, variant }) =>
+    actions.updateSettings({ vocabulary: [`term ${variant}`] }),
   push: ({ phone }) => pushChanges(phone).catch(ignoreOffline),
   pull: ({ phone }) => pullChanges(phone).catch(ignoreOffline),
   pushAndPull: ({ phone }) =>
     Promise.all([pushChanges, pullChanges].map(run => run(phone).catch(ignoreOffline))),
 };
 
-async function runStep(phone, { name, noteIndex, tagIndex, n }) {
-  const note = pick(await listNotes(phone), noteIndex);
-  const tag = pick(await phone.database.read(listTags), tagIndex);
+async function runStep(phone, { name, noteIndex, tagIndex, variant }) {
+  const note = selectItem(await listNotes(phone), noteIndex);
+  const tag = selectItem(await phone.database.read(listTags), tagIndex);
   const [answer] = note ? await phone.database.read(db => listAnswers(db, note.id)) : [];
-  await STEPS[name]({ phone, actions: phone.actions, note, tag, answer, n });
+  await STEPS[name]({ phone, actions: phone.actions, note, tag, answer, variant });
 }
 
 function describeNote({ id, title, mode, bookmarks, tagIds }, segments, answers) {
@@ -150,7 +155,7 @@ it('ends with two phones equal to the server after random edits and lost message
     name: fc.constantFrom(...Object.keys(STEPS), 'addTag', 'push', 'pull'),
     noteIndex: index,
     tagIndex: index,
-    n: index,
+    variant: index,
   });
   const faults = fc.infiniteStream(
     fc.constantFrom('none', 'none', 'request_lost', 'response_lost'),

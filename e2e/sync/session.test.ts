@@ -14,7 +14,7 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 const server = await setUpTestServer();
 const createEmail = () => `${randomUUID()}@example.com`;
 
-async function launch(services = createMemoryServices({ apiBaseUrl: server.baseUrl })) {
+async function launchApp(services = createMemoryServices({ apiBaseUrl: server.baseUrl })) {
   const manager = createSessionManager(services);
   await manager.open();
   onTestFinished(() => manager.store.getState().context?.close());
@@ -41,7 +41,7 @@ async function launch(services = createMemoryServices({ apiBaseUrl: server.baseU
 }
 
 async function launchSignedIn() {
-  const app = await launch();
+  const app = await launchApp();
   const email = createEmail();
   await app.signInAs(email);
   return { ...app, email };
@@ -57,7 +57,7 @@ async function expireSession(app) {
 }
 
 it('stays signed out when the server refuses the ID token', async () => {
-  const app = await launch();
+  const app = await launchApp();
 
   await expect(app.signIn()).rejects.toMatchObject({ code: 'invalid_id_token' });
 
@@ -69,7 +69,7 @@ it('opens the stored account offline', async () => {
   await manager.closeUnlessRecording();
   services.scenario.setState({ isOffline: true });
 
-  const app = await launch(services);
+  const app = await launchApp(services);
 
   expect(app.getStatus()).toBe('signed_in');
   expect(app.getContext().store.getState().account.user.email).toBe(email);
@@ -79,7 +79,7 @@ it('asks for sign-in after a reinstall that kept only the keychain', async () =>
   const { manager, services } = await launchSignedIn();
   await manager.closeUnlessRecording();
 
-  const app = await launch({ ...services, sqlDriver: new MemorySqlDriver() });
+  const app = await launchApp({ ...services, sqlDriver: new MemorySqlDriver() });
 
   expect(app.getStatus()).toBe('signed_out');
 });

@@ -10,9 +10,9 @@ import {
 import type { TestUser } from '@sayline/dev/testing/server/test-user';
 
 /** `response_lost` means that the server has committed the request. */
-export type NetworkFault = 'none' | 'request_lost' | 'response_lost';
+type NetworkFault = 'none' | 'request_lost' | 'response_lost';
 
-export interface TestPhone extends AccountContext {
+interface TestPhone extends AccountContext {
   services: MemoryServices;
   /** Replace `getFault` to make the connection unreliable. */
   network: { getFault(name: RouteName): NetworkFault };

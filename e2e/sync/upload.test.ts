@@ -12,6 +12,8 @@ const server = await setUpTestServer();
 const speech = generateToneSpeech({ durationSec: 70 });
 const wavFile = await encodeAudio(speech.samples, 'wav');
 const adtsFile = await encodeAudio(speech.samples, 'aac');
+const { frames } = scanAdtsFrames(adtsFile);
+const halfByteCount = frames[Math.floor(frames.length / 2)].byteOffset;
 
 async function startPhone(user) {
   const phone = await openTestPhone(user);
@@ -49,8 +51,6 @@ it('transcribes an import of several parts although each kind of response is los
 it('gives the server a recording as it grows, and finishes it on Stop', async () => {
   const user = await server.signIn();
   const phone = await startPhone(user);
-  const { frames } = scanAdtsFrames(adtsFile);
-  const halfByteCount = frames[Math.floor(frames.length / 2)].byteOffset;
 
   const { noteId, audioPath } = await startTestRecording(
     phone,
@@ -68,9 +68,6 @@ it('gives the server a recording as it grows, and finishes it on Stop', async ()
 });
 
 describe('a recording whose phone goes silent halfway', () => {
-  const { frames } = scanAdtsFrames(adtsFile);
-  const halfByteCount = frames[Math.floor(frames.length / 2)].byteOffset;
-
   async function finishOnSecondPhone() {
     const user = await server.signIn();
     const firstPhone = await startPhone(user);

@@ -1,4 +1,4 @@
-import { expect, type Locator } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { findAccessibilityViolations } from '../../support/accessibility';
 import { Phone, type PickedFile } from '../../support/phone';
 import type { CapturedState } from './contact-sheets';
@@ -15,8 +15,6 @@ const APPEARANCES = [
   { viewport: SMALL_VIEWPORT, colorScheme: 'light', isChecked: false },
   { viewport: SMALL_VIEWPORT, colorScheme: 'dark', isChecked: true },
 ] as const;
-
-const LONG_PRESS_MS = 900;
 
 /** A phone in the variant's language and text scale, whose states can be captured. */
 export class CapturingPhone extends Phone {
@@ -42,18 +40,6 @@ export class CapturingPhone extends Phone {
   /** Presses the last button whose name contains `text`. */
   async pressRow(text: string): Promise<void> {
     await this.page.getByRole('button', { name: text }).last().click();
-  }
-
-  async longPress(control: Locator): Promise<void> {
-    await control.click({ delay: LONG_PRESS_MS });
-  }
-
-  async swipeLeft(control: Locator): Promise<void> {
-    await control.hover({ position: { x: 300, y: 20 } });
-    const { y } = await control.evaluate(element => element.getBoundingClientRect().toJSON());
-    await this.page.mouse.down();
-    await this.page.mouse.move(100, y + 20, { steps: 10 });
-    await this.page.mouse.up();
   }
 
   async closeSheet(): Promise<void> {

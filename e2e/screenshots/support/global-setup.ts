@@ -1,9 +1,8 @@
 import { writeFile } from 'node:fs/promises';
 import { generateToneSpeech } from '@sayline/dev/models/speech/tone-speech';
+import { SAMPLE_RATE } from '@sayline/server/src/audio/pcm';
 import { encodeWav } from '@sayline/server/src/audio/wav';
 import { VARYING_AUDIO_PATH } from './microphone';
-
-const SAMPLE_RATE = 16_000;
 
 /** A gain from 0.02 to 1 that rises and falls about as fast as the loudness of speech. */
 function getGain(timeSec: number): number {
