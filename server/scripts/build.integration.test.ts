@@ -2,10 +2,13 @@ import { existsSync } from 'node:fs';
 import { cp, mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { getProcessVariables } from '@sayline/dev/testing/cluster/production-build';
 import { createTemporaryEnvironment } from '@sayline/dev/testing/server/temporary-environment';
 import { execa } from 'execa';
 import pg from 'pg';
 import { afterAll, expect, it, onTestFinished } from 'vitest';
+
+const UNUSED_MODEL_URL = 'http://127.0.0.1:1/v1';
 
 const installDirectory = await mkdtemp(path.join(tmpdir(), 'sayline-build-'));
 afterAll(() => rm(installDirectory, { recursive: true }));
@@ -16,17 +19,7 @@ await execa('npm', ['install', '--omit=dev'], { cwd: installDirectory });
 async function createVariables() {
   const environment = await createTemporaryEnvironment();
   onTestFinished(() => environment.remove());
-  return {
-    ...environment.variables,
-    HOST: '127.0.0.1',
-    PORT: '0',
-    PUBLIC_BASE_URL: 'http://127.0.0.1',
-    GOOGLE_CLIENT_IDS: 'test',
-    SPEECH_BASE_URL: 'http://127.0.0.1:1/v1',
-    SPEECH_MODEL: 'unused',
-    LLM_BASE_URL: 'http://127.0.0.1:1/v1',
-    LLM_MODEL: 'unused',
-  };
+  return { ...environment.variables, ...getProcessVariables(UNUSED_MODEL_URL, UNUSED_MODEL_URL) };
 }
 
 function spawnProcess(entryPoint, variables) {
