@@ -112,6 +112,7 @@ export const searchDocuments = sqliteTable('search_documents', {
   source: text('source').notNull(),
   /** The code point offset of each segment in `text`. */
   segmentOffsets: text('segment_offsets', { mode: 'json' }).$type<number[]>().notNull(),
+  /** Folded, with `encodeSpaces` applied. */
   text: text('text').notNull(),
 });
 

@@ -58,6 +58,14 @@ describe('a database saved by schema version 1', () => {
     expect(results).toMatchObject([{ snippets: [{ language: 'fr', segmentIndex: 1 }] }]);
   });
 
+  it('keeps its phrases searchable', async () => {
+    const context = await openFixture();
+
+    const { results } = await searchNotes(context, { query: 'in glass', scope: 'own', limit: 10 });
+
+    expect(results).toMatchObject([{ matchCount: 1 }]);
+  });
+
   it('still sends its outbox', async () => {
     const context = await openFixture();
 

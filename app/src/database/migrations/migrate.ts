@@ -1,9 +1,10 @@
 import { sql } from 'drizzle-orm';
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { initialSchema } from './0001-initial-schema';
+import { encodeSearchSpaces } from './0002-encode-search-spaces';
 
 /** Migration N takes the database to `user_version` N. Append only; never edit a released one. */
-export const MIGRATIONS: readonly (readonly string[])[] = [initialSchema];
+export const MIGRATIONS: readonly (readonly string[])[] = [initialSchema, encodeSearchSpaces];
 
 export async function migrateDatabase(
   db: SqliteRemoteDatabase,

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { selectValues, type LocalDatabase, type SqlDatabase } from '../local-database';
 import type { NoteReader } from '../note-reader';
 import type { NoteFilter, SearchResult } from '../types';
+import { encodeSpaces } from './encode-spaces';
 import { findRanges, foldText } from './fold-text';
 import { TITLE_SOURCE, TRANSCRIPT_SOURCE } from './search-queue';
 import { findPartIndex } from './part-offsets';
@@ -33,12 +34,12 @@ async function findNoteIds(
   db: SqlDatabase,
   noteReader: NoteReader,
   request: SearchRequest,
-  foldedQuery: string,
+  encodedQuery: string,
 ): Promise<string[]> {
   const filter = noteReader.getFilterCondition(request);
-  const phrase = `"${foldedQuery.replace(/"/g, '""')}"`;
+  const phrase = `"${encodedQuery.replace(/"/g, '""')}"`;
   const rows = await db.values<[string]>(
-    getSqlLength(foldedQuery) >= TRIGRAM_LENGTH
+    getSqlLength(encodedQuery) >= TRIGRAM_LENGTH
       ? sql`
           SELECT DISTINCT documents.note_id FROM search_index
           CROSS JOIN search_documents AS documents ON documents.id = search_index.rowid
@@ -48,7 +49,7 @@ async function findNoteIds(
       : sql`
           SELECT DISTINCT documents.note_id FROM search_documents AS documents
           CROSS JOIN notes ON notes.id = documents.note_id
-          WHERE ${filter} AND instr(documents.text, ${foldedQuery})
+          WHERE ${filter} AND instr(documents.text, ${encodedQuery})
           ORDER BY documents.id LIMIT ${request.limit + 1}`,
   );
   return rows.map(([noteId]) => noteId);
@@ -58,18 +59,18 @@ async function findNoteIds(
 async function findMatches(
   db: SqlDatabase,
   noteIds: readonly string[],
-  foldedQuery: string,
+  encodedQuery: string,
 ): Promise<Map<string, NoteMatches>> {
-  const snippetLength = getSqlLength(foldedQuery) + TRAILING_CONTEXT_LENGTH;
+  const snippetLength = getSqlLength(encodedQuery) + TRAILING_CONTEXT_LENGTH;
   const rows = await db.values<[string, string, string, number, number, number]>(sql`
     WITH matches AS MATERIALIZED (
-      SELECT id, instr(text, ${foldedQuery}) AS position,
-        (octet_length(text) - octet_length(replace(text, ${foldedQuery}, '')))
-          / octet_length(${foldedQuery}) AS match_count
+      SELECT id, instr(text, ${encodedQuery}) AS position,
+        (octet_length(text) - octet_length(replace(text, ${encodedQuery}, '')))
+          / octet_length(${encodedQuery}) AS match_count
       FROM search_documents WHERE note_id IN ${selectValues(noteIds)}
     )
     SELECT note_id, source, segment_offsets, position,
-      iif(match_count > 1, instr(substr(text, position + ${snippetLength}), ${foldedQuery}), 0),
+      iif(match_count > 1, instr(substr(text, position + ${snippetLength}), ${encodedQuery}), 0),
       match_count
     FROM matches CROSS JOIN search_documents USING (id)
     WHERE position > 0
@@ -106,15 +107,16 @@ export async function searchNotes(
   request: SearchRequest,
 ): Promise<SearchPage> {
   const { query, limit } = request;
-  const foldedQuery = query.length > MAX_SEARCH_QUERY_LENGTH ? '' : foldText(query);
-  if (foldedQuery === '') {
+  const encodedQuery =
+    query.length > MAX_SEARCH_QUERY_LENGTH ? '' : encodeSpaces(foldText(query).trim());
+  if (encodedQuery === '') {
     return { results: [], hasMore: false };
   }
   await updateSearchIndex(database, 'all');
   return database.read(async db => {
-    const foundIds = await findNoteIds(db, noteReader, request, foldedQuery);
+    const foundIds = await findNoteIds(db, noteReader, request, encodedQuery);
     const noteIds = foundIds.slice(0, limit);
-    const matches = await findMatches(db, noteIds, foldedQuery);
+    const matches = await findMatches(db, noteIds, encodedQuery);
     const locations = [...matches.values()].flatMap(noteMatches => noteMatches.locations);
     const snippets = await loadSnippets(db, locations, query);
     const notes = await noteReader.getNotes(db, noteIds);

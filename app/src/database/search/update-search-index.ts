@@ -1,6 +1,7 @@
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { LocalDatabase, SqlDatabase } from '../local-database';
 import { notes, searchQueue } from '../schema';
+import { encodeSpaces } from './encode-spaces';
 import { foldSegmentText } from './fold-text';
 import {
   deleteSearchDocuments,
@@ -47,7 +48,7 @@ async function loadBatch(db: SqlDatabase, queue: QueuedDocument[]): Promise<Sear
     const rows = await db.values<[string]>(selectSourceTexts(document));
     const texts = rows.map(([text]) => foldSegmentText(text));
     const segmentOffsets = getPartOffsets(texts.map(getSqlLength));
-    batch.push({ ...document, segmentOffsets, text: texts.join('') });
+    batch.push({ ...document, segmentOffsets, text: encodeSpaces(texts.join('')) });
     segmentCount += texts.length;
     if (segmentCount >= MAX_BATCH_SEGMENT_COUNT) {
       break;
