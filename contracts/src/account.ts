@@ -34,7 +34,7 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
-export const teamSchema = z.object({
+const teamSchema = z.object({
   id: idSchema,
   ownerId: idSchema,
   name: z.string(),
@@ -48,7 +48,7 @@ export const teamSchema = z.object({
 });
 export type Team = z.infer<typeof teamSchema>;
 
-export const receivedInvitationSchema = z.object({
+const receivedInvitationSchema = z.object({
   id: idSchema,
   teamName: z.string(),
   ownerName: z.string(),

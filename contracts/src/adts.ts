@@ -1,12 +1,12 @@
 /** The header without its optional CRC. */
-export const ADTS_HEADER_BYTE_COUNT = 7;
+const ADTS_HEADER_BYTE_COUNT = 7;
 
 const SAMPLES_PER_BLOCK = 1024;
 const SAMPLE_RATES = [
   96000, 88200, 64000, 48000, 44100, 32000, 24000, 22050, 16000, 12000, 11025, 8000, 7350,
 ];
 
-export interface AdtsHeader {
+interface AdtsHeader {
   /** Includes the header. */
   frameByteCount: number;
   /** Per channel. */
@@ -21,7 +21,7 @@ export interface AdtsFrame extends AdtsHeader {
   byteOffset: number;
 }
 
-export interface AdtsScan {
+interface AdtsScan {
   frames: AdtsFrame[];
   /** The length of `frames`, which is the offset at which the next scan continues. */
   byteCount: number;
@@ -65,7 +65,9 @@ export function scanAdtsFrames(bytes: Uint8Array): AdtsScan {
     if (byteCount + header.frameByteCount > bytes.length) {
       break;
     }
-    frames.push({ ...header, byteOffset: byteCount });
+    const { frameByteCount, sampleCount, sampleRate, channelCount } = header;
+    // A spread is several times slower, and an hour has 56,000 frames.
+    frames.push({ frameByteCount, sampleCount, sampleRate, channelCount, byteOffset: byteCount });
     byteCount += header.frameByteCount;
   }
   return { frames, byteCount, hasInvalidHeader: false };

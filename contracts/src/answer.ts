@@ -1,16 +1,16 @@
 import { z } from 'zod';
 import { errorCodeSchema } from './errors';
+import { jobStatusSchema } from './job-status';
 import { MAX_QUESTION_LENGTH } from './limits';
 import { countSchema, idSchema, timestampSchema } from './primitives';
 import { createTextSchema } from './text';
-import { jobStatusSchema } from './translation';
 
 export const questionSchema = createTextSchema(MAX_QUESTION_LENGTH);
 
 export const answerKindSchema = z.enum(['summary', 'action_items', 'key_points', 'question']);
 export type AnswerKind = z.infer<typeof answerKindSchema>;
 
-export const answerPointSchema = z.object({
+const answerPointSchema = z.object({
   text: z.string(),
   /** The segments that support the point, in ascending order. */
   citations: z.array(z.object({ segmentIndex: countSchema, startMs: countSchema })),

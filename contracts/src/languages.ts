@@ -1,4 +1,4 @@
-export type TextDirection = 'ltr' | 'rtl';
+type TextDirection = 'ltr' | 'rtl';
 
 export interface Language {
   /** A BCP-47 primary language subtag. */

@@ -14,17 +14,10 @@ export type NoteSource = z.infer<typeof noteSourceSchema>;
 export const recordingModeSchema = z.enum(['quick', 'meeting']);
 export type RecordingMode = z.infer<typeof recordingModeSchema>;
 
-export const noteStatusSchema = z.enum([
-  'draft',
-  'uploading',
-  'queued',
-  'transcribing',
-  'done',
-  'failed',
-]);
+const noteStatusSchema = z.enum(['draft', 'uploading', 'queued', 'transcribing', 'done', 'failed']);
 export type NoteStatus = z.infer<typeof noteStatusSchema>;
 
-export const bookmarkSchema = z.object({ id: idSchema, positionMs: countSchema });
+const bookmarkSchema = z.object({ id: idSchema, positionMs: countSchema });
 export type Bookmark = z.infer<typeof bookmarkSchema>;
 
 export const shareLinkSchema = z.object({
@@ -35,7 +28,7 @@ export const shareLinkSchema = z.object({
 export type ShareLink = z.infer<typeof shareLinkSchema>;
 
 /** A repeat transcription. The note stays `done`, with its old transcript, until this finishes. */
-export const retranscriptionSchema = z.object({
+const retranscriptionSchema = z.object({
   language: z.string(),
   status: z.enum(['pending', 'failed']),
   progress: fractionSchema,

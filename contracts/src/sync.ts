@@ -11,7 +11,7 @@ import { translationSchema } from './translation';
  * by last modification: a note's segments, translations and answers can arrive before the note,
  * and a note before its tags.
  */
-export const syncChangeSchema = z.discriminatedUnion('type', [
+const syncChangeSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('note'), note: noteSchema }),
   /** The note was deleted, or the user lost access to it. Everything that belongs to it goes too. */
   z.object({ type: z.literal('note_removed'), id: idSchema }),

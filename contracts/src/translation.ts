@@ -1,9 +1,7 @@
 import { z } from 'zod';
 import { errorCodeSchema } from './errors';
+import { jobStatusSchema } from './job-status';
 import { countSchema, fractionSchema, idSchema, timestampSchema } from './primitives';
-
-export const jobStatusSchema = z.enum(['pending', 'done', 'failed']);
-export type JobStatus = z.infer<typeof jobStatusSchema>;
 
 export const translationSchema = z.object({
   id: idSchema,

@@ -1,24 +1,11 @@
 import { z } from 'zod';
 import { accountSchema, userSchema, vocabularySchema } from '../account';
 import { languageChoiceSchema } from '../language-code';
-import { MAX_TOKEN_LENGTH } from '../limits';
 import { recordingModeSchema } from '../note';
 import { editedAtSchema } from '../primitives';
-import { storePlatformSchema } from '../purchase';
-import { syncPageSchema } from '../sync';
-import type { Route } from './route';
-
-const tokenSchema = z.string().min(1).max(MAX_TOKEN_LENGTH);
+import { tokenSchema, type Route } from './route';
 
 export const accountRoutes = {
-  getHealth: {
-    method: 'GET',
-    path: '/health',
-    summary: 'Report whether the database answers',
-    access: 'public',
-    status: 200,
-    response: z.object({ status: z.literal('ok') }),
-  },
   signIn: {
     method: 'POST',
     path: '/auth/google',
@@ -61,45 +48,6 @@ export const accountRoutes = {
     path: '/account',
     summary: 'Delete the account with all of its data',
     access: 'user',
-    status: 204,
-  },
-  getChanges: {
-    method: 'GET',
-    path: '/sync',
-    summary: 'Read one page of the changes since a cursor',
-    access: 'user',
-    query: z.object({
-      cursor: z
-        .string()
-        .regex(/^\d{0,15}$/, 'must be a cursor from an earlier response')
-        .optional(),
-    }),
-    status: 200,
-    response: syncPageSchema,
-  },
-  verifyPurchase: {
-    method: 'POST',
-    path: '/purchases/verify',
-    summary: 'Verify a store receipt and bind its subscription to the account',
-    access: 'user',
-    body: z.object({ platform: storePlatformSchema, receipt: tokenSchema }),
-    status: 200,
-    response: accountSchema,
-  },
-  receiveAppStoreNotification: {
-    method: 'POST',
-    path: '/purchases/notifications/app-store',
-    summary: 'Receive an App Store Server Notification, version 2',
-    access: 'public',
-    body: z.object({ signedPayload: z.string().min(1) }),
-    status: 204,
-  },
-  receivePlayNotification: {
-    method: 'POST',
-    path: '/purchases/notifications/play',
-    summary: 'Receive a Google Play real-time developer notification from Pub/Sub',
-    access: 'public',
-    body: z.object({ message: z.object({ data: tokenSchema }) }),
     status: 204,
   },
 } as const satisfies Record<string, Route>;

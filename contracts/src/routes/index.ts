@@ -1,7 +1,10 @@
 import { accountRoutes } from './account-routes';
 import { aiRoutes } from './ai-routes';
+import { healthRoutes } from './health-routes';
 import { noteRoutes } from './note-routes';
+import { purchaseRoutes } from './purchase-routes';
 import { shareRoutes } from './share-routes';
+import { syncRoutes } from './sync-routes';
 import { tagRoutes } from './tag-routes';
 import { teamRoutes } from './team-routes';
 import { transcriptionRoutes } from './transcription-routes';
@@ -10,7 +13,10 @@ export type { Route, RouteAccess, RouteInput, RouteOutput } from './route';
 
 /** The HTTP API. The server's handlers, the app's client and the OpenAPI file derive from it. */
 export const routes = {
+  ...healthRoutes,
   ...accountRoutes,
+  ...syncRoutes,
+  ...purchaseRoutes,
   ...noteRoutes,
   ...transcriptionRoutes,
   ...tagRoutes,

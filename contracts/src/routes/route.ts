@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_TOKEN_LENGTH } from '../limits';
 import { idSchema } from '../primitives';
 
 /**
@@ -35,3 +36,6 @@ export type RouteOutput<R extends Route, Part extends RoutePart> = R[Part] exten
   : undefined;
 
 export const noteParamsSchema = z.object({ noteId: idSchema });
+
+/** An opaque value from Google or a store, such as an ID token or a receipt. */
+export const tokenSchema = z.string().min(1).max(MAX_TOKEN_LENGTH);
