@@ -1,6 +1,6 @@
 import { generateKeyPair, SignJWT } from 'jose';
 import { expect, it } from 'vitest';
-import { GOOGLE_ISSUER, GoogleIdTokenVerifier } from './id-token-verifier';
+import { GoogleIdTokenVerifier } from './id-token-verifier';
 
 const googleKeys = await generateKeyPair('RS256');
 const otherKeys = await generateKeyPair('RS256');
@@ -8,7 +8,7 @@ const verifier = new GoogleIdTokenVerifier(['ios', 'android'], async () => googl
 
 function signIdToken(claims = {}, privateKey = googleKeys.privateKey) {
   return new SignJWT({
-    iss: GOOGLE_ISSUER,
+    iss: 'https://accounts.google.com',
     aud: 'android',
     sub: '1001',
     exp: Date.now() / 1000 + 3600,

@@ -1,10 +1,8 @@
 import { MAX_TITLE_LENGTH, normalizeText, truncateText } from '@sayline/contracts';
-import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from 'jose';
+import { jwtVerify, type JWTVerifyGetKey } from 'jose';
 import { z } from 'zod';
 import { ApiError } from '../http/api-error';
-
-export const GOOGLE_ISSUER = 'https://accounts.google.com';
-export const GOOGLE_KEYS_URL = 'https://www.googleapis.com/oauth2/v3/certs';
+import { createGoogleKeySet, GOOGLE_ISSUERS, isKeyFetchFailure } from './google-tokens';
 
 export interface Identity {
   subject: string;
@@ -25,25 +23,16 @@ const claimsSchema = z.object({
   name: z.string().overwrite(normalizeText).optional(),
 });
 
-function isKeyFetchFailure(error: unknown): boolean {
-  return (
-    !(error instanceof errors.JOSEError) ||
-    error instanceof errors.JWKSTimeout ||
-    // jose reports an unusable key set response under its base class.
-    error.code === errors.JOSEError.code
-  );
-}
-
 export class GoogleIdTokenVerifier implements IdTokenVerifier {
   constructor(
     private readonly clientIds: string[],
-    private readonly getKey: JWTVerifyGetKey = createRemoteJWKSet(new URL(GOOGLE_KEYS_URL)),
+    private readonly getKey: JWTVerifyGetKey = createGoogleKeySet(),
   ) {}
 
   async verifyIdToken(idToken: string): Promise<Identity> {
     const { payload } = await jwtVerify(idToken, this.getKey, {
       algorithms: ['RS256'],
-      issuer: [GOOGLE_ISSUER, 'accounts.google.com'],
+      issuer: GOOGLE_ISSUERS,
       audience: this.clientIds,
       requiredClaims: ['exp'],
     }).catch((error: unknown) => {

@@ -1,7 +1,8 @@
 import type { androidpublisher_v3 } from '@googleapis/androidpublisher';
 import { productIdSchema } from '@sayline/contracts';
-import { errors, jwtVerify, type JWTVerifyGetKey } from 'jose';
+import { jwtVerify, type JWTVerifyGetKey } from 'jose';
 import { z } from 'zod';
+import { GOOGLE_ISSUERS, isKeyFetchFailure } from '../accounts/google-tokens';
 import { ApiError } from '../http/api-error';
 import {
   STORE_TIMEOUT_MS,
@@ -17,7 +18,6 @@ interface PlayVerifierOptions {
   pushAuthentication: { keySet: JWTVerifyGetKey; audience: string; serviceAccountEmail: string };
 }
 
-const GOOGLE_ISSUERS = ['https://accounts.google.com', 'accounts.google.com'];
 const PURCHASE_TOKEN_PATTERN = /^\w[\w.-]{0,999}$/;
 /** 410 is the answer for a token that expired more than 60 days ago. */
 const UNKNOWN_TOKEN_STATUS_CODES = [400, 404, 410];
@@ -103,15 +103,6 @@ export class PlayVerifier implements StoreVerifier {
       throw new ApiError('invalid_receipt', 'The Pub/Sub token names another service account');
     }
   }
-}
-
-function isKeyFetchFailure(error: unknown): boolean {
-  return (
-    !(error instanceof errors.JOSEError) ||
-    error instanceof errors.JWKSTimeout ||
-    // jose reports an unusable key set response under its base class.
-    error.code === errors.JOSEError.code
-  );
 }
 
 // The original error is not kept as the cause, because its URL holds the purchase token.

@@ -1,16 +1,15 @@
-import { readFileSync } from 'node:fs';
 import {
   AppStoreServerAPIClient,
   Environment,
   SignedDataVerifier,
 } from '@apple/app-store-server-library';
 import { androidpublisher, auth } from '@googleapis/androidpublisher';
-import { createRemoteJWKSet } from 'jose';
 import { z } from 'zod';
-import { GOOGLE_KEYS_URL } from '../accounts/id-token-verifier';
+import { createGoogleKeySet } from '../accounts/google-tokens';
 import { ApiError } from '../http/api-error';
 import { StartupError } from '../startup-error';
 import { AppStoreVerifier } from './app-store-verifier';
+import { readCertificate, readPrivateKey, readServiceAccountKey } from './credential-files';
 import { PlayVerifier } from './play-verifier';
 import type { StoreVerifier, StoreVerifiers } from './store-verifier';
 
@@ -32,11 +31,9 @@ const playConfigSchema = z.object({
   PLAY_PUSH_AUDIENCE: z.string(),
 });
 
-const serviceAccountKeySchema = z.object({ client_email: z.string(), private_key: z.string() });
-
 /** A store takes either all of its variables or none. */
 export const storeConfigSchema = appStoreConfigSchema.extend(playConfigSchema.shape).partial();
-export type StoreConfig = z.infer<typeof storeConfigSchema>;
+type StoreConfig = z.infer<typeof storeConfigSchema>;
 
 export function createStoreVerifiers(config: StoreConfig): StoreVerifiers {
   const appStoreConfig = selectStoreConfig(appStoreConfigSchema, config);
@@ -69,18 +66,9 @@ function selectStoreConfig<Schema extends z.ZodObject>(
   return schema.parse(config);
 }
 
-function readCredentialFile(path: string): Buffer {
-  try {
-    return readFileSync(path);
-  } catch (error) {
-    const { code } = error as NodeJS.ErrnoException;
-    throw new StartupError(`Cannot read the store credential file ${path} (${code})`);
-  }
-}
-
 function createAppStoreVerifier(config: z.infer<typeof appStoreConfigSchema>): StoreVerifier {
-  const rootCertificate = readCredentialFile(config.APP_STORE_ROOT_CERTIFICATE_PATH);
-  const privateKey = readCredentialFile(config.APP_STORE_PRIVATE_KEY_PATH).toString();
+  const rootCertificate = readCertificate(config.APP_STORE_ROOT_CERTIFICATE_PATH);
+  const privateKey = readPrivateKey(config.APP_STORE_PRIVATE_KEY_PATH);
   const isRevocationChecked = true;
   // App Review buys in the sandbox. Xcode's environments are unsigned and must never be listed.
   return new AppStoreVerifier(
@@ -105,9 +93,7 @@ function createAppStoreVerifier(config: z.infer<typeof appStoreConfigSchema>): S
 }
 
 function createPlayVerifier(config: z.infer<typeof playConfigSchema>): StoreVerifier {
-  const key = serviceAccountKeySchema.parse(
-    JSON.parse(readCredentialFile(config.PLAY_SERVICE_ACCOUNT_KEY_PATH).toString()),
-  );
+  const key = readServiceAccountKey(config.PLAY_SERVICE_ACCOUNT_KEY_PATH);
   return new PlayVerifier({
     packageName: config.PLAY_PACKAGE_NAME,
     apiClient: androidpublisher({
@@ -115,7 +101,7 @@ function createPlayVerifier(config: z.infer<typeof playConfigSchema>): StoreVeri
       auth: new auth.JWT({ email: key.client_email, key: key.private_key, scopes: PLAY_API_SCOPE }),
     }),
     pushAuthentication: {
-      keySet: createRemoteJWKSet(new URL(GOOGLE_KEYS_URL)),
+      keySet: createGoogleKeySet(),
       audience: config.PLAY_PUSH_AUDIENCE,
       serviceAccountEmail: config.PLAY_PUSH_SERVICE_ACCOUNT_EMAIL,
     },
