@@ -1,6 +1,7 @@
 import { setUpTestServer } from '@sayline/dev/testing/server/set-up-test-server';
 import { afterAll, expect, it } from 'vitest';
 import { enqueueJob } from '../jobs/job';
+import { StartupError } from '../startup-error';
 import { startMetricsServer } from './metrics-server';
 
 const server = await setUpTestServer();
@@ -28,4 +29,12 @@ it('reports the duration of jobs', async () => {
 
 it('is not served by the public API', async () => {
   expect((await fetch(`${server.baseUrl}/metrics`)).status).toBe(404);
+});
+
+it('names METRICS_PORT when its port is in use', async () => {
+  const { port } = metricsServer.server.address();
+
+  await expect(startMetricsServer(server.context, port)).rejects.toThrow(
+    new StartupError(`Port ${port} is in use. Stop the program that uses it, or set METRICS_PORT.`),
+  );
 });

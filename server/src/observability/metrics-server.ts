@@ -1,5 +1,6 @@
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
+import { listenOnPort } from '../http/listen';
 
 /** Serves `/metrics` on its own address, apart from the public API. */
 export async function startMetricsServer(
@@ -11,6 +12,6 @@ export async function startMetricsServer(
   server.get('/metrics', async (_request, reply) =>
     reply.type(registry.contentType).send(await registry.metrics()),
   );
-  await server.listen({ host: context.config.METRICS_HOST, port });
+  await listenOnPort(server, { host: context.config.METRICS_HOST, port }, 'METRICS_PORT');
   return server;
 }
