@@ -21,7 +21,10 @@ const USAGE_LIMIT_ERROR = {
 
 async function assertNoteCounts(transaction: Transaction, ownerId: string): Promise<void> {
   if ((await transaction.$count(notes, eq(notes.ownerId, ownerId))) > MAX_NOTES_PER_USER) {
-    throw new ApiError('count_limit_exceeded', `An account holds ${MAX_NOTES_PER_USER} notes`);
+    throw new ApiError(
+      'count_limit_exceeded',
+      `An account holds at most ${MAX_NOTES_PER_USER} notes`,
+    );
   }
   const deletedCount = await transaction.$count(deletedNotes, eq(deletedNotes.ownerId, ownerId));
   if (deletedCount >= MAX_DELETED_NOTES_PER_USER) {
@@ -73,8 +76,8 @@ export const createNote: RouteHandler<'createNote'> = async (context, { user, pa
       languageRequested,
       createdAt: new Date(body.createdAt),
     });
-    // Once audio has arrived, its own duration decides.
-    if (note.audioByteCount > 0) {
+    // Once audio has arrived, its own duration decides. A failed note keeps its error.
+    if (note.audioByteCount > 0 || note.status === 'failed') {
       return false;
     }
     const isOverLimit =

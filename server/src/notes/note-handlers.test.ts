@@ -34,6 +34,15 @@ describe('creating a note', () => {
     expect(await readTitle(user, params)).toBe('Renamed');
   });
 
+  it('keeps the error of an empty file when the create is repeated', async () => {
+    const { user, params } = await createUserWithNote();
+    await user.send('transcribeNote', { params, body: { byteCount: 0 } });
+
+    const { note } = await user.call('createNote', { params, body: buildNoteFields() });
+
+    expect(note).toMatchObject({ status: 'failed', errorCode: 'audio_empty' });
+  });
+
   it("answers 404 for the id of another user's note", async () => {
     const { params } = await createUserWithNote();
     const otherUser = await server.signIn();
@@ -86,17 +95,6 @@ describe('creating a note', () => {
 
     expect(await readTitle(user, params)).toBe(expectedTitle);
   });
-
-  it('names the limit when the title is too long', async () => {
-    const { user, params } = await createUserWithNote();
-
-    const response = await user.send('updateNote', { params, body: { title: 'a'.repeat(121) } });
-
-    expect(response.body).toEqual({
-      code: 'invalid_request',
-      message: 'body/title: must be at most 120 characters',
-    });
-  });
 });
 
 describe('editing a note', () => {
@@ -134,6 +132,17 @@ describe('editing a note', () => {
     await user.call('updateNote', { params, body: { title: 'Current' } });
 
     expect(await readTitle(user, params)).toBe('Current');
+  });
+
+  it('names the limit when the title is too long', async () => {
+    const { user, params } = await createUserWithNote();
+
+    const response = await user.send('updateNote', { params, body: { title: 'a'.repeat(121) } });
+
+    expect(response.body).toEqual({
+      code: 'invalid_request',
+      message: 'body/title: must be at most 120 characters',
+    });
   });
 });
 
