@@ -38,6 +38,11 @@ export const INITIAL_PLAYER_STATE: PlayerState = {
   isRecordingActive: false,
 };
 
+/** 0 for a note that has no position yet. */
+export function getPositionMs(state: PlayerState, noteId: string): number {
+  return state.positionsMs[noteId] ?? 0;
+}
+
 /** The playback as one note sees it: idle while another note plays. */
 export function getNotePlayback(playback: Playback, noteId: string): Playback {
   return playback.status !== 'idle' && playback.noteId === noteId ? playback : IDLE_PLAYBACK;

@@ -7,6 +7,7 @@ import {
 } from '../../services/audio-player';
 import type { Unsubscribe } from '../../services/unsubscribe';
 import {
+  getPositionMs,
   INITIAL_PLAYER_STATE,
   isPlaybackActive,
   PLAYBACK_SPEEDS,
@@ -181,13 +182,13 @@ export class Player {
       if (attemptId !== this.attemptId) {
         return false;
       }
-      const { positionsMs, speed } = this.store.getState();
-      const requestedMs = positionsMs[track.noteId] ?? 0;
+      const state = this.store.getState();
+      const requestedMs = getPositionMs(state, track.noteId);
       const isPastEnd = track.durationMs > 0 && requestedMs >= track.durationMs;
       const positionMs = isPastEnd ? 0 : requestedMs;
       this.setPosition(track.noteId, positionMs);
       try {
-        await this.audioPlayer.play(path, { positionMs, speed });
+        await this.audioPlayer.play(path, { positionMs, speed: state.speed });
       } catch (error) {
         if (error instanceof CallActiveError) {
           throw error;

@@ -1,4 +1,4 @@
-import { WAVEFORM_PEAK_COUNT, MAX_PEAK } from '@sayline/contracts';
+import { MAX_PEAK, WAVEFORM_PEAK_COUNT } from '@sayline/contracts';
 import { resampleByMaximum } from '../peaks';
 
 /** About the noise of a quiet room. */

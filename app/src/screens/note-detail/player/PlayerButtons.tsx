@@ -6,7 +6,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text as NativeText, Pressable, View } from 'react-native';
-import { isPlaybackActive } from '../../../audio/player/player-state';
+import { getPositionMs, isPlaybackActive } from '../../../audio/player/player-state';
 import { usePlayer, usePlayerState } from '../../../audio/player/PlayerProvider';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
@@ -98,7 +98,7 @@ export function BookmarkButton({ note }: { note: LocalNote }): ReactElement {
   const player = usePlayer();
   const { addBookmark, removeBookmarks } = useBookmarkActions(note.id);
   const nearbyBookmark = usePlayerState(state => {
-    const positionMs = state.positionsMs[note.id] ?? 0;
+    const positionMs = getPositionMs(state, note.id);
     return note.bookmarks.find(
       bookmark => Math.abs(bookmark.positionMs - positionMs) <= BOOKMARK_TOLERANCE_MS,
     );
@@ -108,7 +108,7 @@ export function BookmarkButton({ note }: { note: LocalNote }): ReactElement {
     if (nearbyBookmark) {
       removeBookmarks([nearbyBookmark]);
     } else {
-      addBookmark(player.store.getState().positionsMs[note.id] ?? 0);
+      addBookmark(getPositionMs(player.store.getState(), note.id));
     }
   }
 

@@ -2,6 +2,7 @@ import { formatTimestamp } from '@sayline/contracts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getPositionMs } from '../../../audio/player/player-state';
 import { usePlayerState } from '../../../audio/player/PlayerProvider';
 import { Text } from '../../../components/Text';
 import type { LocalNote } from '../../../database/types';
@@ -22,7 +23,7 @@ export function Scrubber({ note, isCompact }: ScrubberProps): ReactElement {
   const { formatSpokenDuration } = useFormatters();
   const skipPlayback = useSkip(note);
   const [draggedSec, setDraggedSec] = useState<number | null>(null);
-  const playerSec = usePlayerState(state => Math.floor((state.positionsMs[note.id] ?? 0) / 1000));
+  const playerSec = usePlayerState(state => Math.floor(getPositionMs(state, note.id) / 1000));
   const positionSec = draggedSec ?? playerSec;
   const { id, durationSec, peaks, bookmarks } = note;
 

@@ -10,7 +10,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { PlayerState } from '../../../audio/player/player-state';
+import { getPositionMs, type PlayerState } from '../../../audio/player/player-state';
 import { usePlayer } from '../../../audio/player/PlayerProvider';
 import { Waveform } from '../../../components/Waveform';
 
@@ -47,7 +47,7 @@ export const ScrubberTrack = memo(function ScrubberTrackView({
   const draggedMs = useSharedValue<number | null>(null);
 
   useEffect(() => {
-    const copyPosition = (state: PlayerState): void => playerMs.set(state.positionsMs[noteId] ?? 0);
+    const copyPosition = (state: PlayerState): void => playerMs.set(getPositionMs(state, noteId));
     copyPosition(player.store.getState());
     return player.store.subscribe(copyPosition);
   }, [player, noteId, playerMs]);

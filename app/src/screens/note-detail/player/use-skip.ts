@@ -1,3 +1,4 @@
+import { getPositionMs } from '../../../audio/player/player-state';
 import { usePlayer } from '../../../audio/player/PlayerProvider';
 import type { LocalNote } from '../../../database/types';
 
@@ -8,7 +9,7 @@ export type SkipDirection = 'back' | 'forward';
 export function useSkip(note: LocalNote): (direction: SkipDirection) => void {
   const player = usePlayer();
   return direction => {
-    const positionMs = player.store.getState().positionsMs[note.id] ?? 0;
+    const positionMs = getPositionMs(player.store.getState(), note.id);
     const targetMs = positionMs + (direction === 'back' ? -SKIP_SEC : SKIP_SEC) * 1000;
     const durationMs = note.durationSec > 0 ? note.durationSec * 1000 : Infinity;
     player.seek(note.id, Math.min(targetMs, durationMs));

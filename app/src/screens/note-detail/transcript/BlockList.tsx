@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getPositionMs } from '../../../audio/player/player-state';
 import { usePlayer } from '../../../audio/player/PlayerProvider';
 import { useHeaderCollapseHandler, type ScrollHandler } from '../hooks/use-header-collapse';
 import type { Block } from './blocks';
@@ -86,7 +87,7 @@ export function BlockList({
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
-        onLoad={() => setInitialPositionMs(player.store.getState().positionsMs[noteId] ?? 0)}
+        onLoad={() => setInitialPositionMs(getPositionMs(player.store.getState(), noteId))}
         onScrollBeginDrag={scroller.yieldToUser}
         onScroll={handleScroll}
       />

@@ -1,10 +1,14 @@
-import { isPlaybackActive, type PlayerState } from '../../../audio/player/player-state';
+import {
+  getPositionMs,
+  isPlaybackActive,
+  type PlayerState,
+} from '../../../audio/player/player-state';
 import { usePlayerState } from '../../../audio/player/PlayerProvider';
 import { findIndexAt, type Block } from './blocks';
 
 /** The player's position in the note, or null while it rests at the start. */
 function getCurrentPositionMs(state: PlayerState, noteId: string): number | null {
-  const positionMs = state.positionsMs[noteId] ?? 0;
+  const positionMs = getPositionMs(state, noteId);
   const hasStarted = positionMs > 0 || isPlaybackActive(state.playback, noteId);
   return hasStarted ? positionMs : null;
 }

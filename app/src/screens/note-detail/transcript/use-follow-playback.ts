@@ -1,6 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { isPlaybackActive, type PlayerState } from '../../../audio/player/player-state';
+import {
+  getPositionMs,
+  isPlaybackActive,
+  type PlayerState,
+} from '../../../audio/player/player-state';
 import { usePlayer } from '../../../audio/player/PlayerProvider';
 import type { BlockScroller } from './use-block-scroller';
 
@@ -17,8 +21,8 @@ export function useFollowPlayback(noteId: string, scroller: BlockScroller): Foll
   const [isFollowing, setIsFollowing] = useState(true);
 
   const followChange = useEffectEvent((state: PlayerState, previousState: PlayerState) => {
-    const positionMs = state.positionsMs[noteId] ?? 0;
-    const previousPositionMs = previousState.positionsMs[noteId] ?? 0;
+    const positionMs = getPositionMs(state, noteId);
+    const previousPositionMs = getPositionMs(previousState, noteId);
     const hasStarted =
       isPlaybackActive(state.playback, noteId) && !isPlaybackActive(previousState.playback, noteId);
 
@@ -46,7 +50,7 @@ export function useFollowPlayback(noteId: string, scroller: BlockScroller): Foll
     stopFollowing: () => setIsFollowing(false),
     resumeFollowing() {
       setIsFollowing(true);
-      scroller.scrollToPosition(player.store.getState().positionsMs[noteId] ?? 0, isAnimated);
+      scroller.scrollToPosition(getPositionMs(player.store.getState(), noteId), isAnimated);
     },
   };
 }
