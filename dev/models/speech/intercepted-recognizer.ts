@@ -3,10 +3,11 @@ import type {
   RecognitionRequest,
   SpeechRecognizer,
 } from '@sayline/server/src/inference/speech-recognizer';
+import { createDeferred } from '../../testing/server/deferred';
 import { ScriptedRecognizer } from './scripted-recognizer';
 
 /** May throw, wait, or resolve to a result that replaces the scripted one. */
-export type RecognitionInterceptor = (
+type RecognitionInterceptor = (
   request: RecognitionRequest,
 ) => Promise<Recognition | void> | Recognition | void;
 
@@ -24,12 +25,9 @@ export class InterceptedRecognizer implements SpeechRecognizer {
 
   /** Makes the matching requests wait, and returns the function that lets them continue. */
   holdRequests(isHeld: (request: RecognitionRequest) => boolean = () => true): () => void {
-    let release = (): void => {};
-    const released = new Promise<void>(resolve => {
-      release = resolve;
-    });
-    this.interceptor = request => (isHeld(request) ? released : undefined);
-    return release;
+    const { promise, resolve } = createDeferred();
+    this.interceptor = request => (isHeld(request) ? promise : undefined);
+    return resolve;
   }
 
   failRequests(isFailing: (request: RecognitionRequest) => boolean = () => true): void {

@@ -1,4 +1,3 @@
-import { setTimeout } from 'node:timers/promises';
 import type {
   Recognition,
   RecognitionRequest,
@@ -8,13 +7,6 @@ import { getScriptWord, getScriptWords } from './scripts';
 import { readToneWords } from './tone-speech';
 import { groupWordsIntoSegments, spreadWordsOverSound } from './word-timing';
 
-export interface ScriptedRecognizerOptions {
-  /** The time that one request takes. */
-  latencyMs?: number;
-  /** False imitates a server that reports only segment times. */
-  hasWordTimes?: boolean;
-}
-
 /**
  * A deterministic recognizer. It reads back the words, times and language of `generateToneSpeech`,
  * and answers any other sound with fixed sentences. When the request names a language, the words
@@ -23,12 +15,7 @@ export interface ScriptedRecognizerOptions {
 export class ScriptedRecognizer implements SpeechRecognizer {
   readonly modelVersion = 'scripted';
 
-  constructor(private readonly options: ScriptedRecognizerOptions = {}) {}
-
   async recognize(request: RecognitionRequest): Promise<Recognition> {
-    const { latencyMs = 0, hasWordTimes = true } = this.options;
-    const latency = setTimeout(latencyMs);
-
     const toneWords = readToneWords(request.samples);
     const language = request.language ?? toneWords[0]?.language ?? 'en';
     const words =
@@ -39,11 +26,6 @@ export class ScriptedRecognizer implements SpeechRecognizer {
             startMs,
             endMs,
           }));
-    const segments = groupWordsIntoSegments(words).map(segment =>
-      hasWordTimes ? segment : { ...segment, words: [] },
-    );
-
-    await latency;
-    return { language, segments };
+    return { language, segments: groupWordsIntoSegments(words) };
   }
 }

@@ -14,7 +14,7 @@ const MIN_BURST_MS = 60;
 /** Each tone of a code holds half of the energy; the rest allows for lossy encoding. */
 const MIN_TONE_ENERGY_FRACTION = 0.3;
 
-export interface ToneBurst {
+interface ToneBurst {
   code: number;
   startMs: number;
   endMs: number;

@@ -23,7 +23,7 @@ export interface ToneSpeech {
   text: string;
 }
 
-export interface ToneWord {
+interface ToneWord {
   language: string;
   wordIndex: number;
   startMs: number;

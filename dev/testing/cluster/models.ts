@@ -1,11 +1,11 @@
+import { convertBytesToSamples } from '@sayline/server/src/audio/pcm';
+import type { SpeechRecognizer, TimedText } from '@sayline/server/src/inference/speech-recognizer';
 import {
   createCompletion,
   readInputLines,
   type ChatRequest,
 } from '../../models/language/scripted-chat-server';
 import { ScriptedRecognizer } from '../../models/speech/scripted-recognizer';
-import { convertBytesToSamples } from '@sayline/server/src/audio/pcm';
-import type { SpeechRecognizer, TimedText } from '@sayline/server/src/inference/speech-recognizer';
 import type { Model } from './model-server';
 
 const WAV_HEADER_BYTE_COUNT = 44;

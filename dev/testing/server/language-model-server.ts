@@ -7,21 +7,21 @@ import { setUpTestServer } from './set-up-test-server';
 import type { TestServer } from './test-server';
 import type { TestUser } from './test-user';
 
-export interface OwnedNote {
+interface OwnedNote {
   user: TestUser;
   params: { noteId: string };
   readAnswers(): Promise<AiAnswer[]>;
   readTranslations(): Promise<Translation[]>;
 }
 
-export interface LanguageModelServer {
+interface LanguageModelServer {
   server: TestServer;
   model: ScriptedLanguageModel;
   /** Signs in a new user who owns one transcribed note. */
   createOwnedNote(note: Omit<DoneNote, 'ownerId'>): Promise<OwnedNote>;
 }
 
-export interface Gate {
+interface Gate {
   opened: Promise<void>;
   open(): void;
 }

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { VALID_BODIES, VALID_QUERY } from './valid-requests';
 
 /** How a request differs from a valid one. `params` and `query` are already percent-encoded. */
-export interface Malformation {
+interface Malformation {
   params?: Record<string, string>;
   query?: string;
   headers?: Record<string, string>;
@@ -100,7 +100,7 @@ export function generateMalformations(name: RouteName): fc.Arbitrary<Malformatio
   );
 }
 
-export interface RawRequest {
+interface RawRequest {
   method: Route['method'];
   url: string;
   headers: Record<string, string>;

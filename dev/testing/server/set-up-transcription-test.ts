@@ -1,7 +1,6 @@
 import type { RouteOutput, routes } from '@sayline/contracts';
 import { usageEntries } from '@sayline/server/src/database/schema/usage';
 import { getNotePrefix } from '@sayline/server/src/notes/note-objects';
-import { sumEntrySeconds } from '@sayline/server/src/usage/monthly-usage';
 import { eq } from 'drizzle-orm';
 import { afterEach } from 'vitest';
 import { InterceptedRecognizer } from '../../models/speech/intercepted-recognizer';
@@ -11,7 +10,7 @@ import type { TestUser } from './test-user';
 
 type NoteResponse = RouteOutput<typeof routes.getNote, 'response'>;
 
-export interface TranscriptionTest {
+interface TranscriptionTest {
   server: TestServer;
   recognizer: InterceptedRecognizer;
   /** Reads the note at once. */
@@ -47,8 +46,13 @@ export async function setUpTranscriptionTest(
       await server.runAllJobs();
       return readNote(user, noteId);
     },
-    getUsedSeconds: user =>
-      sumEntrySeconds(server.context.database, eq(usageEntries.userId, user.id)),
+    async getUsedSeconds(user) {
+      const entries = await server.context.database
+        .select()
+        .from(usageEntries)
+        .where(eq(usageEntries.userId, user.id));
+      return entries.reduce((sum, entry) => sum + entry.seconds, 0);
+    },
     async listObjectNames(noteId) {
       const prefix = getNotePrefix(noteId);
       const keys = await server.context.storage.listKeys(prefix);

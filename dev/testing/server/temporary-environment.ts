@@ -10,7 +10,7 @@ import {
   replaceDatabaseName,
 } from '../../server/databases';
 
-export interface TemporaryEnvironment {
+interface TemporaryEnvironment {
   variables: { DATABASE_URL: string; STORAGE_URL: string };
   remove(): Promise<void>;
 }

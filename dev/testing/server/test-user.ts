@@ -3,7 +3,7 @@ import type { RouteInput, routes, SyncChange } from '@sayline/contracts';
 import type { TestAccount } from '../../server/test-accounts';
 import { TestClient } from './test-client';
 
-type NoteFields = RouteInput<typeof routes.createNote, 'body'>;
+export type NoteFields = RouteInput<typeof routes.createNote, 'body'>;
 
 /** A signed-in client. */
 export class TestUser extends TestClient {

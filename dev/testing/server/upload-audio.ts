@@ -1,9 +1,7 @@
-import { MAX_UPLOAD_PART_BYTE_COUNT, type RouteInput, type routes } from '@sayline/contracts';
-import type { TestUser } from './test-user';
+import { MAX_UPLOAD_PART_BYTE_COUNT } from '@sayline/contracts';
+import type { NoteFields, TestUser } from './test-user';
 
-type NoteFields = Partial<RouteInput<typeof routes.createNote, 'body'>>;
-
-export interface UploadOptions {
+interface UploadOptions {
   startOffset?: number;
   /** Exclusive. */
   endOffset?: number;
@@ -35,7 +33,7 @@ export async function uploadAudio(
 export async function createUploadedNote(
   user: TestUser,
   audio: Uint8Array,
-  fields: NoteFields = {},
+  fields: Partial<NoteFields> = {},
 ): Promise<string> {
   const noteId = await user.createNote(fields);
   await uploadAudio(user, noteId, audio);
@@ -46,7 +44,7 @@ export async function createUploadedNote(
 export async function importAudio(
   user: TestUser,
   audio: Uint8Array,
-  fields: NoteFields = {},
+  fields: Partial<NoteFields> = {},
 ): Promise<string> {
   const noteId = await createUploadedNote(user, audio, fields);
   await user.call('transcribeNote', { params: { noteId }, body: { byteCount: audio.length } });

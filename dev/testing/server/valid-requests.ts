@@ -33,7 +33,7 @@ export const VALID_BODIES: { [Name in RouteName]?: TestRequest<Name>['body'] } =
   inviteMember: { email: 'invitee@example.com' },
 };
 
-export interface RouteResources {
+interface RouteResources {
   owner: TestUser;
   /** A value for each path parameter of the API. */
   params: Record<string, string | number | undefined>;

@@ -3,6 +3,7 @@ import { encodeAudio } from '@sayline/dev/models/speech/encode-audio';
 import { generateToneSpeech } from '@sayline/dev/models/speech/tone-speech';
 import { setUpTestServer } from '@sayline/dev/testing/server/set-up-test-server';
 import { addTeamMember, inviteToTeam } from '@sayline/dev/testing/server/test-teams';
+import { createUploadedNote, importAudio } from '@sayline/dev/testing/server/upload-audio';
 import { sql } from 'drizzle-orm';
 import { beforeEach, expect, it } from 'vitest';
 
@@ -16,17 +17,10 @@ beforeEach(async () => {
   await storage.deletePrefix('notes/');
 });
 
-async function uploadNote(user) {
-  const params = { noteId: await user.createNote() };
-  await user.call('uploadAudioPart', { params, query: { byteOffset: 0 }, body: audio });
-  return params;
-}
-
 async function transcribeNote(user) {
-  const params = await uploadNote(user);
-  await user.call('transcribeNote', { params, body: { byteCount: audio.length } });
+  const noteId = await importAudio(user, audio);
   await server.waitForJobs();
-  return params;
+  return { noteId };
 }
 
 async function createTeamNote(user) {
@@ -52,8 +46,8 @@ async function useEveryFeature(user) {
   await user.call('requestTranslation', { params, body: { targetLanguage: 'fr' } });
   await user.call('shareNote', { params, body: { includeAudio: true } });
   await user.call('setNoteTeam', { params, body: { isInTeam: true } });
-  await user.call('deleteNote', { params: await uploadNote(user) });
-  await uploadNote(user);
+  await user.call('deleteNote', { params: { noteId: await createUploadedNote(user, audio) } });
+  await createUploadedNote(user, audio);
   await server.waitForJobs();
 }
 
@@ -100,8 +94,7 @@ it("leaves a member's id, email and words in no row of a team", async () => {
 
 it('leaves no object when the account is deleted during a transcription', async () => {
   const user = await server.signIn();
-  const params = await uploadNote(user);
-  await user.call('transcribeNote', { params, body: { byteCount: audio.length } });
+  await importAudio(user, audio);
 
   await user.call('deleteAccount');
   await server.waitForJobs();

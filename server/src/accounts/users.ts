@@ -20,12 +20,21 @@ export async function upsertUser(transaction: Transaction, identity: Identity): 
 }
 
 /** Serializes the transactions that check a per-user limit or uniqueness rule. */
-export async function lockUser(transaction: Transaction, userId: string): Promise<UserRow> {
+export async function lockUserIfExists(
+  transaction: Transaction,
+  userId: string,
+): Promise<UserRow | undefined> {
   const [user] = await transaction
     .select()
     .from(users)
     .where(eq(users.id, userId))
     .for('no key update');
+  return user;
+}
+
+/** Like `lockUserIfExists`, but throws `unauthenticated` when the account was deleted. */
+export async function lockUser(transaction: Transaction, userId: string): Promise<UserRow> {
+  const user = await lockUserIfExists(transaction, userId);
   if (!user) {
     throw new ApiError('unauthenticated', 'The account was deleted');
   }

@@ -1,7 +1,8 @@
 import { idSchema, PRODUCTS, type StorePlatform } from '@sayline/contracts';
 import { and, eq, sql } from 'drizzle-orm';
+import { lockUserIfExists } from '../accounts/users';
 import { getFirstRow, type Transaction } from '../database/database';
-import { users, type UserRow } from '../database/schema/accounts';
+import type { UserRow } from '../database/schema/accounts';
 import { purchases, type PurchaseRow } from '../database/schema/billing';
 import { ensureOwnTeam } from '../teams/join-team';
 import { listMemberIds } from '../teams/membership';
@@ -37,11 +38,7 @@ async function lockFirstExistingUser(
   userIds: (string | undefined)[],
 ): Promise<UserRow | undefined> {
   for (const userId of userIds.filter(id => id !== undefined)) {
-    const [user] = await transaction
-      .select()
-      .from(users)
-      .where(eq(users.id, userId))
-      .for('no key update');
+    const user = await lockUserIfExists(transaction, userId);
     if (user) {
       return user;
     }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import * as limits from '@sayline/contracts';
+import { createDeferred } from '@sayline/dev/testing/server/deferred';
 import { setUpTestServer } from '@sayline/dev/testing/server/set-up-test-server';
 import { buildNoteFields } from '@sayline/dev/testing/server/test-user';
 import { createUploadedNote } from '@sayline/dev/testing/server/upload-audio';
@@ -187,19 +187,18 @@ describe('a count', () => {
   it('of files that are measured at once is limited', async () => {
     const user = await server.signIn();
     const noteId = await createUploadedNote(user, Buffer.from('not audio'));
-    const storageEvents = new EventTarget();
-    const storageResumed = once(storageEvents, 'resume');
+    const storageResumed = createDeferred();
     const readObject = storage.readObject.bind(storage);
     const heldRead = vi
       .spyOn(storage, 'readObject')
-      .mockImplementation((...args) => storageResumed.then(() => readObject(...args)));
+      .mockImplementation((...args) => storageResumed.promise.then(() => readObject(...args)));
     onTestFinished(() => heldRead.mockRestore());
 
     const responses = Array.from({ length: MAX_MEASUREMENTS_PER_USER + 1 }, () =>
       user.send('transcribeNote', { params: { noteId }, body: { byteCount: 9 } }),
     );
     const firstResponse = await Promise.race(responses);
-    storageEvents.dispatchEvent(new Event('resume'));
+    storageResumed.resolve();
     await Promise.all(responses);
 
     expect(firstResponse).toMatchObject({ status: 429, body: { code: 'rate_limited' } });

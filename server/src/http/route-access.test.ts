@@ -1,11 +1,11 @@
 import { routes } from '@sayline/contracts';
+import { setUpTestServer } from '@sayline/dev/testing/server/set-up-test-server';
+import { addTeamMember } from '@sayline/dev/testing/server/test-teams';
 import {
   createRouteResources,
   VALID_BODIES,
   VALID_QUERY,
 } from '@sayline/dev/testing/server/valid-requests';
-import { setUpTestServer } from '@sayline/dev/testing/server/set-up-test-server';
-import { addTeamMember } from '@sayline/dev/testing/server/test-teams';
 import { describe, expect, it } from 'vitest';
 import { createApi } from './create-api';
 

@@ -38,7 +38,7 @@ const completionSchema = z.object({
   choices: z.array(z.object({ message: z.object({ content: z.string().nullish() }) })).min(1),
 });
 
-export interface HttpLanguageModelOptions {
+interface HttpLanguageModelOptions {
   /** Ends in `/v1`. */
   baseUrl: string;
   model: string;

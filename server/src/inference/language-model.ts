@@ -62,7 +62,7 @@ export interface LanguageModel {
 }
 
 /** A smaller request can succeed after `invalid_reply` or `context_overflow`. */
-export type LanguageModelFailure = 'unavailable' | 'invalid_reply' | 'context_overflow';
+type LanguageModelFailure = 'unavailable' | 'invalid_reply' | 'context_overflow';
 
 export class LanguageModelError extends Error {
   constructor(

@@ -1,7 +1,5 @@
-import {
-  createGate,
-  setUpLanguageModelServer,
-} from '@sayline/dev/testing/server/language-model-server';
+import { createDeferred } from '@sayline/dev/testing/server/deferred';
+import { setUpLanguageModelServer } from '@sayline/dev/testing/server/language-model-server';
 import { expect, it } from 'vitest';
 import { modelRequestWindows } from '../database/schema/model-requests';
 import { MAX_MODEL_REQUESTS_PER_MINUTE, MAX_PENDING_MODEL_JOBS } from './model-admission';
@@ -47,8 +45,8 @@ it('admits requests again after a minute', async () => {
 });
 
 it('limits the pending jobs of one user, also under concurrent requests', async () => {
-  const gate = createGate();
-  model.script.onPoints = () => gate.opened;
+  const reply = createDeferred();
+  model.script.onPoints = () => reply.promise;
   const note = await createOwnedNote(NOTE);
 
   const responses = await Promise.all(Array.from({ length: 15 }, () => requestSummary(note)));

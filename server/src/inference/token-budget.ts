@@ -46,7 +46,7 @@ export function getTitleLineBudget(contextTokens: number): number {
   return Math.min(getPointsLineBudget(contextTokens, ''), MAX_TITLE_LINE_TOKENS);
 }
 
-export interface TranslationBudget {
+interface TranslationBudget {
   lineTokens: number;
   /** For each of the preceding and the following text. */
   neighbourTokens: number;

@@ -13,7 +13,9 @@ beforeEach(() => {
 });
 
 it('logs a failed query without its parameters', async () => {
-  const err = await server.context.database.execute(sql`select ${SECRET}::uuid`).catch(e => e);
+  const err = await server.context.database
+    .execute(sql`select ${SECRET}::uuid`)
+    .catch(error => error);
 
   logger.error({ err }, 'Query failed');
 
@@ -24,7 +26,7 @@ it('logs a failed query without its parameters', async () => {
 it('logs a JSON error without the text that it quotes', async () => {
   const err = await Promise.resolve(SECRET)
     .then(JSON.parse)
-    .catch(e => e);
+    .catch(error => error);
 
   logger.error({ err }, 'Parsing failed');
 

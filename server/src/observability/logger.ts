@@ -3,7 +3,7 @@ import pg from 'pg';
 import { pino, type DestinationStream, type Logger } from 'pino';
 import { ZodError } from 'zod';
 
-export interface SerializedError {
+interface SerializedError {
   type: string;
   message?: string;
   code?: unknown;
@@ -27,7 +27,7 @@ function getLoggableMessage(error: Error): string | undefined {
 }
 
 /** Describes an error without the transcripts, titles and tokens that it can carry. */
-export function serializeError(error: unknown): SerializedError {
+function serializeError(error: unknown): SerializedError {
   if (!(error instanceof Error)) {
     return { type: typeof error };
   }

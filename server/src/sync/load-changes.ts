@@ -2,8 +2,8 @@ import { SEGMENT_PAGE_SIZE, type SyncChange } from '@sayline/contracts';
 import { loadAnswerChanges } from '../answers/answer-view';
 import type { ServerContext } from '../context';
 import type { SyncChangeRow, SyncEntityType } from '../database/schema/sync';
-import { listSegments } from '../notes/segments';
 import { listNotesForReader } from '../notes/note-view';
+import { listSegments } from '../notes/segments';
 import { loadTagChanges } from '../tags/tag-changes';
 import { loadTranslationChanges } from '../translations/translation-view';
 

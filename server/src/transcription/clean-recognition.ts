@@ -6,7 +6,7 @@ import { getSegmentWords, type Word } from './timed-words';
 /** Whisper rounds times, so a slight overrun is clamped without counting as a defect. */
 const MAX_OVERRUN_MS = 2000;
 
-export interface CleanedRecognition {
+interface CleanedRecognition {
   /** With ascending times inside the chunk. */
   words: Word[];
   /** True when the output looped, held only punctuation, or ran past the end of the chunk. */

@@ -19,7 +19,7 @@ export interface ChunkWords {
   words: Word[];
 }
 
-export interface AssemblyStep {
+interface AssemblyStep {
   /** Final: they ascend, do not overlap, and start before they end. */
   segments: TimedText[];
   state: AssemblyState;

@@ -10,7 +10,7 @@ export function hasUnspacedScript(text: string): boolean {
   return UNSPACED_SCRIPT.test(text);
 }
 
-export function hasLetterOrDigit(text: string): boolean {
+function hasLetterOrDigit(text: string): boolean {
   return LETTER_OR_DIGIT.test(text);
 }
 

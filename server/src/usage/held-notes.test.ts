@@ -3,6 +3,7 @@ import { encodeAudio } from '@sayline/dev/models/speech/encode-audio';
 import { generateToneSpeech } from '@sayline/dev/models/speech/tone-speech';
 import { setUpTestServer } from '@sayline/dev/testing/server/set-up-test-server';
 import { addTeamMember, expirePlan } from '@sayline/dev/testing/server/test-teams';
+import { createUploadedNote } from '@sayline/dev/testing/server/upload-audio';
 import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { usageEntries } from '../database/schema/usage';
@@ -14,8 +15,7 @@ const { database } = server.context;
 const audio = await encodeAudio(generateToneSpeech({ durationSec: 5 }).samples, 'aac');
 
 async function createHeldNote(user) {
-  const params = { noteId: await user.createNote() };
-  await user.call('uploadAudioPart', { params, query: { byteOffset: 0 }, body: audio });
+  const params = { noteId: await createUploadedNote(user, audio) };
   const response = await user.send('transcribeNote', { params, body: { byteCount: audio.length } });
   expect(response.status).toBe(402);
   return params.noteId;
