@@ -1,4 +1,4 @@
-import { execa } from 'execa';
+import { spawnSync } from 'node:child_process';
 import pLimit, { type LimitFunction } from 'p-limit';
 import type { Logger } from 'pino';
 import type { IdTokenVerifier } from './accounts/id-token-verifier';
@@ -30,9 +30,8 @@ export interface ServerContext extends ServerDependencies {
   languageModelLimit: LimitFunction;
 }
 
-async function assertProgramInstalled(program: string): Promise<void> {
-  const { failed } = await execa(program, ['-version'], { reject: false });
-  if (failed) {
+function assertProgramInstalled(program: string): void {
+  if (spawnSync(program, ['-version']).status !== 0) {
     throw new StartupError(`${program} was not found on PATH. Install ffmpeg, then start again.`);
   }
 }
@@ -40,8 +39,8 @@ async function assertProgramInstalled(program: string): Promise<void> {
 /** Checks the prerequisites, connects to the database and migrates it. */
 export async function openServerContext(dependencies: ServerDependencies): Promise<ServerContext> {
   const { config, logger } = dependencies;
-  await assertProgramInstalled('ffmpeg');
-  await assertProgramInstalled('ffprobe');
+  assertProgramInstalled('ffmpeg');
+  assertProgramInstalled('ffprobe');
   const database = await connectDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
   await migrateDatabase(database, config.DATABASE_URL, logger);
   return {
