@@ -211,6 +211,17 @@ describe('a server whose context is smaller than configured', () => {
     },
   ];
 
+  it('is asked for its size again when it has not reported one', async () => {
+    const documents = {};
+    const { model } = await startModel({ documents, respond: () => createCompletion(POINTS_JSON) });
+    await model.createPoints(SUMMARY_REQUEST, signal);
+    documents['/api/ps'] = { models: [{ model: 'chat:latest', context_length: 4096 }] };
+
+    await model.createPoints(SUMMARY_REQUEST, signal).catch(() => {});
+
+    expect(model.contextTokens).toBe(4096);
+  });
+
   it.each(SERVERS)('$name: reports the overflow and adopts its size', async script => {
     const { model } = await startModel({
       documents: script.documents,

@@ -170,7 +170,12 @@ export class HttpLanguageModel implements LanguageModel {
 
   private async updateServerContextTokens(): Promise<void> {
     this.contextProbe ??= readServerContextTokens(this.client, this.options.model);
-    this.serverContextTokens = (await this.contextProbe) ?? Infinity;
+    const tokenCount = await this.contextProbe;
+    if (tokenCount === undefined) {
+      // The probe may have failed, so the next request repeats it.
+      this.contextProbe = undefined;
+    }
+    this.serverContextTokens = tokenCount ?? Infinity;
   }
 
   private assertFitsContext(requiredTokens: number): void {
