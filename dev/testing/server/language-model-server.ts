@@ -1,6 +1,6 @@
 import type { AiAnswer, Translation } from '@sayline/contracts';
 import { LanguageModelError } from '@sayline/server/src/inference/language-model';
-import { beforeEach, onTestFinished } from 'vitest';
+import { beforeEach } from 'vitest';
 import { ScriptedLanguageModel } from '../../models/language/scripted-language-model';
 import { type DoneNote, insertDoneNote } from '../../server/insert-done-note';
 import { setUpTestServer } from './set-up-test-server';
@@ -19,11 +19,6 @@ interface LanguageModelServer {
   model: ScriptedLanguageModel;
   /** Signs in a new user who owns one transcribed note. */
   createOwnedNote(note: Omit<DoneNote, 'ownerId'>): Promise<OwnedNote>;
-}
-
-interface Gate {
-  opened: Promise<void>;
-  open(): void;
 }
 
 /** A test server whose model has its default script and no recorded request in each test. */
@@ -47,16 +42,6 @@ export async function setUpLanguageModelServer(): Promise<LanguageModelServer> {
   }
 
   return { server, model, createOwnedNote };
-}
-
-/** A script that returns `opened` holds its request until `open` is called or the test ends. */
-export function createGate(): Gate {
-  let open = (): void => {};
-  const opened = new Promise<void>(resolve => {
-    open = resolve;
-  });
-  onTestFinished(() => open());
-  return { opened, open };
 }
 
 export function rejectAsUnavailable(): Promise<never> {

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_ANSWERS_PER_NOTE } from '@sayline/contracts';
 import { createMeetingTexts } from '@sayline/dev/models/language/test-session';
+import { createDeferred } from '@sayline/dev/testing/server/deferred';
 import {
-  createGate,
   rejectAsUnavailable,
   setUpLanguageModelServer,
 } from '@sayline/dev/testing/server/language-model-server';
@@ -223,14 +223,14 @@ describe('deletion', () => {
   });
 
   it.each(['deleteAnswer', 'deleteNote'])('%s stops an answer that is in progress', async route => {
-    const gate = createGate();
-    model.script.onPoints = () => gate.opened;
+    const heldReply = createDeferred();
+    model.script.onPoints = () => heldReply.promise;
     const { user, params } = await createOwnedNote({ segments: createMeetingTexts(1000) });
     const { answer } = await user.call('requestAnswer', { params, body: { kind: 'summary' } });
     await expect.poll(() => model.pointsRequests.length, { timeout: 10_000 }).toBe(4);
 
     await user.call(route, { params: { ...params, answerId: answer.id } });
-    gate.open();
+    heldReply.resolve();
     await server.runAllJobs();
 
     expect(model.pointsRequests).toHaveLength(4);

@@ -1,5 +1,5 @@
+import { createDeferred } from '@sayline/dev/testing/server/deferred';
 import {
-  createGate,
   rejectAsUnavailable,
   setUpLanguageModelServer,
 } from '@sayline/dev/testing/server/language-model-server';
@@ -43,13 +43,13 @@ it.each([
 });
 
 it('keeps a title that the user types while the model works', async () => {
-  const gate = createGate();
-  model.script.onTitle = () => gate.opened;
+  const heldReply = createDeferred();
+  model.script.onTitle = () => heldReply.promise;
   const { user, params, readNote } = await createNoteAwaitingTitle();
   await expect.poll(() => model.titleRequests.length, { timeout: 10_000 }).toBe(1);
 
   await user.call('updateNote', { params, body: { title: 'Typed' } });
-  gate.open();
+  heldReply.resolve();
   await server.runAllJobs();
 
   expect((await readNote()).title).toBe('Typed');

@@ -1,7 +1,5 @@
-import {
-  createGate,
-  setUpLanguageModelServer,
-} from '@sayline/dev/testing/server/language-model-server';
+import { createDeferred } from '@sayline/dev/testing/server/deferred';
+import { setUpLanguageModelServer } from '@sayline/dev/testing/server/language-model-server';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { runTransaction } from '../database/database';
 import { updateNote } from '../notes/update-note';
@@ -51,8 +49,8 @@ describe('a finished translation', () => {
   });
 
   it('keeps the earlier text until the correction is translated', async () => {
-    const gate = createGate();
-    model.script.onTranslation = () => gate.opened;
+    const heldReply = createDeferred();
+    model.script.onTranslation = () => heldReply.promise;
 
     await correctSecondSegment('Too.');
 
@@ -76,13 +74,13 @@ describe('a finished translation', () => {
 });
 
 it('translates a correction that is made while the model translates the old text', async () => {
-  const gate = createGate();
-  model.script.onTranslation = () => gate.opened;
+  const heldReply = createDeferred();
+  model.script.onTranslation = () => heldReply.promise;
   await requestFrench();
   await expect.poll(() => model.translationRequests.length, { timeout: 10_000 }).toBe(1);
 
   await correctSecondSegment('Too.');
-  gate.open();
+  heldReply.resolve();
   await server.runAllJobs();
 
   expect(await readTranslation()).toEqual({

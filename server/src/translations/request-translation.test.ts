@@ -1,6 +1,6 @@
 import { createMeetingTexts } from '@sayline/dev/models/language/test-session';
+import { createDeferred } from '@sayline/dev/testing/server/deferred';
 import {
-  createGate,
   rejectAsUnavailable,
   setUpLanguageModelServer,
 } from '@sayline/dev/testing/server/language-model-server';
@@ -84,8 +84,9 @@ describe('requesting a translation', () => {
   });
 
   it('reports progress, and no segments, until the last batch is done', async () => {
-    const gate = createGate();
-    model.script.onTranslation = ({ lines }) => (lines[0].index === 0 ? gate.opened : undefined);
+    const heldReply = createDeferred();
+    model.script.onTranslation = ({ lines }) =>
+      lines[0].index === 0 ? heldReply.promise : undefined;
     const note = await createOwnedNote({ segments: LONG_SEGMENTS });
 
     await requestFrench(note);
@@ -128,14 +129,14 @@ describe('a batch that fails', () => {
 });
 
 it('deleting the note stops its translation and leaves no text behind', async () => {
-  const gate = createGate();
-  model.script.onTranslation = ({ lines }) => (lines[0].index > 0 ? gate.opened : undefined);
+  const heldReply = createDeferred();
+  model.script.onTranslation = ({ lines }) => (lines[0].index > 0 ? heldReply.promise : undefined);
   const note = await createOwnedNote({ segments: LONG_SEGMENTS });
   const { translation } = await requestFrench(note);
   await expect.poll(() => model.translationRequests.length, POLL_OPTIONS).toBe(5);
 
   await note.user.call('deleteNote', { params: note.params });
-  gate.open();
+  heldReply.resolve();
   await server.runAllJobs();
 
   const isOfTranslation = eq(translatedSegments.translationId, translation.id);
