@@ -4,7 +4,7 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 import { ScriptedLanguageModel } from '@sayline/dev/models/language/scripted-language-model';
 import { ScriptedRecognizer } from '@sayline/dev/models/speech/scripted-recognizer';
 import { openDevContext } from '@sayline/dev/server/dev-context';
-import { HANG_DURATION_MS, ModelServer } from '@sayline/dev/testing/cluster/model-server';
+import { ModelServer } from '@sayline/dev/testing/cluster/model-server';
 import { chatModel, createSpeechModel } from '@sayline/dev/testing/cluster/models';
 import {
   buildTemporaryServer,
@@ -14,6 +14,9 @@ import { SupervisedProcess } from '@sayline/dev/testing/cluster/supervised-proce
 import { createTemporaryEnvironment } from '@sayline/dev/testing/server/temporary-environment';
 import { closeServerContext, type ServerContext } from '@sayline/server/src/context';
 import { sql } from 'drizzle-orm';
+
+/** Longer than the workers' timeout for a speech request. */
+export const HANG_DURATION_MS = 8000;
 
 /** Keeps jobs running long enough for a fault to interrupt them. */
 const MODEL_LATENCY_MS = 500;

@@ -1,12 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import {
-  HANG_DURATION_MS,
-  sendBody,
-  type ModelFailure,
-} from '@sayline/dev/testing/cluster/model-server';
+import { sendBody, type ModelFailure } from '@sayline/dev/testing/cluster/model-server';
 import type { SupervisedProcess } from '@sayline/dev/testing/cluster/supervised-process';
 import { waitUntil } from '@sayline/dev/testing/cluster/wait-until';
-import type { Cluster } from './cluster';
+import { HANG_DURATION_MS, type Cluster } from './cluster';
 import { PHASES, type Fault, type FaultKind } from './fault-plan';
 import { measureResumption, type Resumption } from './job-queue';
 import type { Traffic } from './traffic';

@@ -2,8 +2,8 @@ import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { encodeWav } from '@sayline/dev/models/speech/encode-wav';
 import { generateToneSpeech } from '@sayline/dev/models/speech/tone-speech';
-import { encodeWav } from '@sayline/server/src/audio/wav';
 import { build, preview } from 'vite';
 import { MICROPHONE_AUDIO_PATH } from './microphone-audio';
 

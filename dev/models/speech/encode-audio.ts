@@ -3,7 +3,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { withTemporaryDirectory } from '@sayline/server/src/audio/temporary-directory';
-import { encodeWav } from '@sayline/server/src/audio/wav';
+import { encodeWav } from './encode-wav';
 
 /** `aac` is ADTS at 16 kHz and 32 kbit/s, as the phone records it. */
 const ENCODER_OPTIONS = {

@@ -1,18 +1,16 @@
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { buffer } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { readBytes } from '@sayline/server/src/read-bytes';
 import pLimit, { type LimitFunction } from 'p-limit';
-
-export const HANG_DURATION_MS = 8000;
 
 /** Resolves to the JSON body of a successful response. */
 export type Model = (request: Response) => Promise<unknown>;
 /** Answers in place of the model. `json` is the correct answer, which holds the user's text. */
 export type ModelFailure = (response: ServerResponse, json: string) => void;
 
-export interface ModelServerOptions {
+interface ModelServerOptions {
   /** The minimum time that a request occupies the model. */
   latencyMs: number;
   /** Further requests wait. */
@@ -66,7 +64,7 @@ export class ModelServer {
       return sendBody(response, 404, '{}');
     }
     const headers = { 'content-type': request.headers['content-type'] ?? '' };
-    const body = new Response(new Uint8Array(await buffer(request)), { headers });
+    const body = new Response(await readBytes(request), { headers });
     const [, result] = await this.limit(() =>
       Promise.all([sleep(this.options.latencyMs), this.model(body)]),
     );

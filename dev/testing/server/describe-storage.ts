@@ -32,6 +32,12 @@ export function describeStorage(name: string, storage: ObjectStorage): void {
       expect(await text(await storage.readObject(key))).toBe('audio');
     });
 
+    it('reads a whole object as bytes', async () => {
+      await storage.putObject(key, Buffer.from('audio'));
+
+      expect(await storage.readObjectBytes(key)).toEqual(Buffer.from('audio'));
+    });
+
     it('stores a large stream', async () => {
       const bytes = randomBytes(LARGE_BYTE_COUNT);
 
@@ -69,6 +75,10 @@ export function describeStorage(name: string, storage: ObjectStorage): void {
 
     it('rejects reading a missing object', async () => {
       await expect(storage.readObject(key)).rejects.toThrow(ObjectNotFoundError);
+    });
+
+    it('rejects reading the bytes of a missing object', async () => {
+      await expect(storage.readObjectBytes(key)).rejects.toThrow(ObjectNotFoundError);
     });
 
     it('rejects measuring a missing object', async () => {

@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
+import { encodeWav } from '@sayline/dev/models/speech/encode-wav';
 import { generateToneSpeech } from '@sayline/dev/models/speech/tone-speech';
 import { SAMPLE_RATE } from '@sayline/server/src/audio/pcm';
-import { encodeWav } from '@sayline/server/src/audio/wav';
 import { VARYING_AUDIO_PATH } from './microphone';
 
 /** A gain from 0.02 to 1 that rises and falls about as fast as the loudness of speech. */

@@ -22,6 +22,8 @@ const CHANNEL_COUNT = 2;
 const BYTES_PER_MS = SAMPLES_PER_MS * CHANNEL_COUNT * BYTES_PER_SAMPLE;
 /** Damaged packets are skipped, however many there are. */
 const DECODER_ARGUMENTS = ['-max_error_rate', '1'];
+/** Half the default's work. To 16 kHz it loses nothing up to 6 kHz, and 1.5 dB at 7 kHz. */
+const RESAMPLER_OPTIONS = 'filter_size=16:kaiser_beta=6';
 
 /** Whole ADTS frames, of which `durationMs` from `offsetMs` on are needed. */
 export interface AdtsClip {
@@ -35,7 +37,8 @@ type RunOptions = Pick<FfmpegCommand, 'signal' | 'isBackground'>;
 
 /**
  * Decodes a file as a stream, and yields mono windows of `durationMs` that each start `overlapMs`
- * before the previous one ends. The last window can be shorter.
+ * before the previous one ends. The last window can be shorter. Each is valid only until the
+ * next one is requested.
  */
 export async function* decodeFileWindows(
   filePath: string,
@@ -43,8 +46,9 @@ export async function* decodeFileWindows(
 ): AsyncGenerator<Int16Array> {
   const stream = decodeFile(filePath, SAMPLE_RATE, options);
   const windows = readWindows(stream, durationMs * BYTES_PER_MS, overlapMs * BYTES_PER_MS);
+  const monoSamples = new Int16Array(durationMs * SAMPLES_PER_MS);
   for await (const stereoSamples of windows) {
-    yield mixToMono(stereoSamples);
+    yield mixToMono(stereoSamples, monoSamples);
   }
 }
 
@@ -128,7 +132,7 @@ export function decodeAdtsClips(clips: readonly AdtsClip[]): Promise<Int16Array[
       const start = Math.round(offsetMs * SAMPLES_PER_MS) * channelCount;
       const end = start + durationMs * SAMPLES_PER_MS * channelCount;
       const samples = convertBytesToSamples(await readFile(outputPath)).subarray(start, end);
-      results.push(isMono ? samples : mixToMono(samples));
+      results.push(isMono ? samples : mixToMono(samples, samples));
     }
     return results;
   });
@@ -141,7 +145,8 @@ function buildOutputArguments(
   output: string,
 ): string[] {
   return [
-    ...['-map', `${inputIndex}:a:0`, '-ac', String(channelCount), '-ar', String(sampleRate)],
+    ...['-map', `${inputIndex}:a:0`, '-ac', String(channelCount)],
+    ...['-af', `aresample=${sampleRate}:${RESAMPLER_OPTIONS}`],
     ...['-flush_packets', '0', '-f', 's16le', output],
   ];
 }

@@ -1,8 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { constants, getPriority, setPriority } from 'node:os';
+import { constants, setPriority } from 'node:os';
+import { readBytes } from '../read-bytes';
 import { AudioError } from './audio-error';
-import { readBytes } from './read-bytes';
 
 /** Without this list, a playlist under any name makes ffmpeg open other files. */
 const FORMAT_WHITELIST = 'mov,mp3,wav,aac,ogg,flac';
@@ -59,7 +59,7 @@ export async function* streamFfmpeg(command: FfmpegCommand): AsyncGenerator<Buff
 
   try {
     if (isBackground && child.pid !== undefined) {
-      setPriority(child.pid, Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
+      setPriority(child.pid, constants.priority.PRIORITY_LOW);
     }
     yield* child.stdout;
     await closed;

@@ -53,20 +53,21 @@ export function isSilent(levels: readonly number[]): boolean {
 }
 
 /**
- * Mixes interleaved stereo to mono. A plain average would cancel channels in opposite phase and
- * halve speech that is on one channel only.
+ * Mixes interleaved stereo to mono, into the start of `target`. A plain average would cancel
+ * channels in opposite phase and halve speech that is on one channel only.
  */
-export function mixToMono(stereoSamples: Int16Array): Int16Array {
+export function mixToMono(stereoSamples: Int16Array, target: Int16Array): Int16Array {
   const [leftWeight, rightWeight] = chooseChannelWeights(stereoSamples);
-  const samples = new Int16Array(Math.floor(stereoSamples.length / 2));
-  for (let index = 0; index < samples.length; index++) {
+  const sampleCount = Math.floor(stereoSamples.length / 2);
+  for (let index = 0; index < sampleCount; index++) {
     const left = stereoSamples[2 * index] ?? 0;
     const right = stereoSamples[2 * index + 1] ?? 0;
-    samples[index] = leftWeight * left + rightWeight * right;
+    target[index] = (leftWeight * left + rightWeight * right) >> 1;
   }
-  return samples;
+  return target.subarray(0, sampleCount);
 }
 
+/** The weights are in halves, because integer arithmetic is faster. */
 function chooseChannelWeights(stereoSamples: Int16Array): [left: number, right: number] {
   let leftEnergy = 0;
   let rightEnergy = 0;
@@ -79,11 +80,11 @@ function chooseChannelWeights(stereoSamples: Int16Array): [left: number, right: 
     productSum += left * right;
   }
   if (rightEnergy <= leftEnergy * UNUSED_CHANNEL_ENERGY_RATIO) {
-    return [1, 0];
+    return [2, 0];
   }
   if (leftEnergy <= rightEnergy * UNUSED_CHANNEL_ENERGY_RATIO) {
-    return [0, 1];
+    return [0, 2];
   }
   const correlation = productSum / Math.sqrt(leftEnergy * rightEnergy);
-  return correlation < OPPOSITE_PHASE_CORRELATION ? [0.5, -0.5] : [0.5, 0.5];
+  return correlation < OPPOSITE_PHASE_CORRELATION ? [1, -1] : [1, 1];
 }

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { WAVEFORM_PEAK_COUNT, MAX_PEAK } from '@sayline/contracts';
+import { MAX_PEAK, WAVEFORM_PEAK_COUNT } from '@sayline/contracts';
 import { z } from 'zod';
 import { ignoreAudioError } from './audio-error';
 import { measureFileLevels } from './decode-audio';

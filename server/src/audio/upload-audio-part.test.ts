@@ -1,13 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import { MAX_AUDIO_BYTE_COUNT, MAX_UPLOAD_PART_BYTE_COUNT } from '@sayline/contracts';
+import { encodeWav } from '@sayline/dev/models/speech/encode-wav';
 import { setUpTranscriptionTest } from '@sayline/dev/testing/server/set-up-transcription-test';
 import { importAudio } from '@sayline/dev/testing/server/upload-audio';
 import { eq } from 'drizzle-orm';
 import { expect, test, vi } from 'vitest';
 import { notes } from '../database/schema/notes';
 import { readUploadedBytes } from './audio-parts';
-import { encodeWav } from './wav';
 
 const { server, readNote, listObjectNames } = await setUpTranscriptionTest();
 

@@ -1,12 +1,12 @@
-import { BYTES_PER_SAMPLE, convertSamplesToBytes, SAMPLE_RATE } from './pcm';
+import { BYTES_PER_SAMPLE, SAMPLE_RATE } from './pcm';
 
 const HEADER_BYTE_COUNT = 44;
 const FORMAT_CHUNK_BYTE_COUNT = 16;
 const PCM_FORMAT_TAG = 1;
 const CHANNEL_COUNT = 1;
 
-/** Returns a WAV file of the mono `samples`. */
-export function encodeWav(samples: Int16Array): Buffer<ArrayBuffer> {
+/** Returns the bytes that precede those of the mono `samples` in a WAV file. */
+export function createWavHeader(samples: Int16Array): Buffer {
   const header = Buffer.alloc(HEADER_BYTE_COUNT);
   header.write('RIFF', 0);
   header.writeUInt32LE(HEADER_BYTE_COUNT - 8 + samples.byteLength, 4);
@@ -20,5 +20,5 @@ export function encodeWav(samples: Int16Array): Buffer<ArrayBuffer> {
   header.writeUInt16LE(8 * BYTES_PER_SAMPLE, 34);
   header.write('data', 36);
   header.writeUInt32LE(samples.byteLength, 40);
-  return Buffer.concat([header, convertSamplesToBytes(samples)]);
+  return header;
 }

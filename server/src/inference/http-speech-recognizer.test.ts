@@ -10,9 +10,11 @@ const EMPTY_BODY = { text: '', language: 'en', segments: [] };
 /** `answer` gets the request's form, and returns the response or null to stall inside its body. */
 async function startSpeechServer(answer, options = {}) {
   const forms = [];
+  const requestHeaders = [];
   const server = createServer(async (request, response) => {
     const form = await new Response(await buffer(request), { headers: request.headers }).formData();
     forms.push(form);
+    requestHeaders.push(request.headers);
     const reply = answer(form);
     response.writeHead(reply?.status ?? 200, {
       'content-type': 'application/json',
@@ -27,7 +29,11 @@ async function startSpeechServer(answer, options = {}) {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => server.close().closeAllConnections());
   const baseUrl = `http://127.0.0.1:${server.address().port}/v1`;
-  return { forms, recognizer: new HttpSpeechRecognizer({ baseUrl, model: 'turbo', ...options }) };
+  return {
+    forms,
+    requestHeaders,
+    recognizer: new HttpSpeechRecognizer({ baseUrl, model: 'turbo', ...options }),
+  };
 }
 
 async function recognizeBody(body) {
@@ -64,6 +70,33 @@ describe('the request', () => {
     ['yue', 'yue'],
   ])('names the language %s as %s', async (language, code) => {
     expect((await getForm({ language })).get('language')).toBe(code);
+  });
+
+  test('holds all samples after the WAV header', async () => {
+    const form = await getForm({ samples: Int16Array.of(1, -2, 3) });
+
+    expect(new Int16Array(await form.get('file').slice(44).arrayBuffer())).toEqual(
+      Int16Array.of(1, -2, 3),
+    );
+  });
+
+  test('has the API key as a bearer token', async () => {
+    const server = await startSpeechServer(() => ({ body: EMPTY_BODY }), { apiKey: 'secret' });
+
+    await server.recognizer.recognize(REQUEST);
+
+    expect(server.requestHeaders[0].authorization).toBe('Bearer secret');
+  });
+
+  test('is not repeated at the address of a redirect', async () => {
+    const { recognizer, forms } = await startSpeechServer(() => ({
+      status: 307,
+      headers: { location: '/elsewhere' },
+      body: {},
+    }));
+
+    await expect(recognizer.recognize(REQUEST)).rejects.toThrow('status 307');
+    expect(forms).toHaveLength(1);
   });
 
   test('has the vocabulary as its prompt', async () => {

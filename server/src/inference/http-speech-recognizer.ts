@@ -1,7 +1,9 @@
+import { Readable } from 'node:stream';
 import { AUTO_LANGUAGE } from '@sayline/contracts';
-import OpenAI, { APIError } from 'openai';
-import { getDurationMs } from '../audio/pcm';
-import { encodeWav } from '../audio/wav';
+import axios, { isAxiosError, type AxiosError, type AxiosInstance } from 'axios';
+import FormData from 'form-data';
+import { convertSamplesToBytes, getDurationMs } from '../audio/pcm';
+import { createWavHeader } from '../audio/wav';
 import type { Recognition, RecognitionRequest, SpeechRecognizer } from './speech-recognizer';
 import { parseTranscriptionResponse } from './transcription-response';
 import { getWhisperLanguageCode } from './whisper-languages';
@@ -23,7 +25,7 @@ const SERVER_SPECIFIC_FIELDS = {
   without_timestamps: false,
 };
 
-export interface HttpSpeechRecognizerOptions {
+interface HttpSpeechRecognizerOptions {
   /** Ends in `/v1`. */
   baseUrl: string;
   model: string;
@@ -34,21 +36,22 @@ export interface HttpSpeechRecognizerOptions {
 /** A client of `POST /v1/audio/transcriptions` on whisper.cpp, speaches, vLLM or LocalAI. */
 export class HttpSpeechRecognizer implements SpeechRecognizer {
   readonly modelVersion: string;
-  private readonly client: OpenAI;
+  private readonly client: AxiosInstance;
   private readonly timeoutMs: number;
   private acceptsAutoLanguage = true;
 
   constructor(options: HttpSpeechRecognizerOptions) {
-    // The SDK replaces an empty address with its vendor's.
     if (!URL.canParse(options.baseUrl)) {
       throw new Error(`baseUrl must be an absolute URL, got "${options.baseUrl}"`);
     }
     this.modelVersion = options.model;
     this.timeoutMs = options.timeoutMs ?? DEFAULT_TIMEOUT_MS;
-    this.client = new OpenAI({
+    this.client = axios.create({
       baseURL: options.baseUrl,
-      apiKey: options.apiKey || 'unused',
-      maxRetries: 0,
+      headers: options.apiKey ? { authorization: `Bearer ${options.apiKey}` } : {},
+      // The audio goes to `baseUrl` and nowhere else.
+      maxRedirects: 0,
+      proxy: false,
     });
   }
 
@@ -57,7 +60,7 @@ export class HttpSpeechRecognizer implements SpeechRecognizer {
       request.language === null
         ? this.postWithDetection(request)
         : this.postAudio(request, getWhisperLanguageCode(request.language))
-    ).catch(throwWithoutResponseText);
+    ).catch(throwWithoutContent);
     return parseTranscriptionResponse(body, getDurationMs(request.samples));
   }
 
@@ -75,27 +78,36 @@ export class HttpSpeechRecognizer implements SpeechRecognizer {
         }
       }
     }
-    const body = await this.postAudio(request, undefined);
+    const body = await this.postAudio(request, null);
     this.acceptsAutoLanguage = false;
     return body;
   }
 
-  private postAudio(request: RecognitionRequest, language: string | undefined): Promise<unknown> {
-    return this.client.audio.transcriptions.create(
-      {
-        file: new File([encodeWav(request.samples)], 'chunk.wav', { type: 'audio/wav' }),
-        model: this.modelVersion,
-        language,
-        // Sent even when empty, because whisper.cpp can keep the previous request's value.
-        prompt: buildPrompt(request.vocabulary),
-        temperature: request.isRetry ? RETRY_TEMPERATURE : 0,
-        response_format: 'verbose_json',
-        timestamp_granularities: ['segment', 'word'],
-        ...SERVER_SPECIFIC_FIELDS,
-      },
-      // Unlike the SDK's timeout, a signal also ends a response whose body stalls.
-      { signal: AbortSignal.timeout(this.timeoutMs) },
-    );
+  /** `fetch`, which the OpenAI SDK uses, would copy the audio about five times. */
+  private async postAudio(request: RecognitionRequest, language: string | null): Promise<unknown> {
+    const fields = {
+      model: this.modelVersion,
+      ...(language !== null && { language }),
+      // Sent even when empty, because whisper.cpp can keep the previous request's value.
+      prompt: buildPrompt(request.vocabulary),
+      temperature: request.isRetry ? RETRY_TEMPERATURE : 0,
+      response_format: 'verbose_json',
+      ...SERVER_SPECIFIC_FIELDS,
+    };
+    const form = new FormData();
+    Object.entries(fields).forEach(([name, value]) => form.append(name, String(value)));
+    form.append('timestamp_granularities[]', 'segment');
+    form.append('timestamp_granularities[]', 'word');
+    const header = createWavHeader(request.samples);
+    form.append('file', Readable.from([header, convertSamplesToBytes(request.samples)]), {
+      knownLength: header.length + request.samples.byteLength,
+      filename: 'chunk.wav',
+      contentType: 'audio/wav',
+    });
+
+    // Unlike the `timeout` option, a signal also ends a response whose body stalls.
+    const signal = AbortSignal.timeout(this.timeoutMs);
+    return (await this.client.post('audio/transcriptions', form, { signal })).data;
   }
 }
 
@@ -111,16 +123,16 @@ function buildPrompt(vocabulary: readonly string[]): string {
 }
 
 function isAutoLanguageRefusal(error: unknown): boolean {
+  const response = isAxiosError(error) ? error.response : undefined;
   return (
-    error instanceof APIError &&
-    INVALID_LANGUAGE_STATUS_CODES.includes(error.status) &&
-    error.headers?.get('server') !== 'whisper.cpp'
+    response !== undefined &&
+    INVALID_LANGUAGE_STATUS_CODES.includes(response.status) &&
+    response.headers.server !== 'whisper.cpp'
   );
 }
 
-/** The SDK's messages quote the response body, which can hold speech or vocabulary. */
-function throwWithoutResponseText(error: Error): never {
-  const status = error instanceof APIError ? error.status : undefined;
-  const reason = status === undefined ? error.constructor.name : `status ${status}`;
+/** An axios error holds the request and the response, and so speech or vocabulary. */
+function throwWithoutContent({ response, code }: AxiosError): never {
+  const reason = response && response.status >= 300 ? `status ${response.status}` : code;
   throw new Error(`The request to the speech server failed with ${reason}`);
 }

@@ -1,12 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import { encodeWav } from '@sayline/dev/models/speech/encode-wav';
 import { generateToneSpeech } from '@sayline/dev/models/speech/tone-speech';
 import { getRequiredVariable } from '@sayline/dev/testing/server/integration-environment';
 import { setUpTestServer } from '@sayline/dev/testing/server/set-up-test-server';
 import { importAudio } from '@sayline/dev/testing/server/upload-audio';
 import { afterAll, expect, test, vi } from 'vitest';
-import { encodeWav } from '../audio/wav';
 import { HttpSpeechRecognizer } from './http-speech-recognizer';
 
 // whisper.cpp's test model has no weights and finds no segments, so only the envelope is tested.

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, open, readdir, readFile, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
@@ -40,20 +40,16 @@ export class DiskStorage implements ObjectStorage {
   }
 
   async readObject(key: string, range?: ByteRange): Promise<Readable> {
-    try {
-      const handle = await open(this.getPath(key));
-      return handle.createReadStream({ ...range, highWaterMark: READ_BYTE_COUNT });
-    } catch (error) {
-      throw isMissingPathError(error) ? new ObjectNotFoundError(key) : error;
-    }
+    const handle = await this.accessFile(key, open);
+    return handle.createReadStream({ ...range, highWaterMark: READ_BYTE_COUNT });
+  }
+
+  readObjectBytes(key: string): Promise<Buffer> {
+    return this.accessFile(key, filePath => readFile(filePath));
   }
 
   async getByteCount(key: string): Promise<number> {
-    try {
-      return (await stat(this.getPath(key))).size;
-    } catch (error) {
-      throw isMissingPathError(error) ? new ObjectNotFoundError(key) : error;
-    }
+    return (await this.accessFile(key, filePath => stat(filePath))).size;
   }
 
   async listKeys(prefix: string): Promise<string[]> {
@@ -86,6 +82,17 @@ export class DiskStorage implements ObjectStorage {
 
   async deletePrefix(prefix: string): Promise<void> {
     await rm(this.getPath(prefix), { recursive: true, force: true, maxRetries: 3 });
+  }
+
+  private async accessFile<Result>(
+    key: string,
+    action: (filePath: string) => Promise<Result>,
+  ): Promise<Result> {
+    try {
+      return await action(this.getPath(key));
+    } catch (error) {
+      throw isMissingPathError(error) ? new ObjectNotFoundError(key) : error;
+    }
   }
 
   private getPath(key: string): string {

@@ -20,6 +20,8 @@ export interface ObjectStorage {
   putObject(key: string, body: Uint8Array | Readable): Promise<void>;
   /** Rejects with ObjectNotFoundError. */
   readObject(key: string, range?: ByteRange): Promise<Readable>;
+  /** Like `readObject`, for an object that is small enough to hold in memory. */
+  readObjectBytes(key: string): Promise<Buffer>;
   /** Rejects with ObjectNotFoundError. */
   getByteCount(key: string): Promise<number>;
   /** Sorted. The empty prefix lists every key. */

@@ -1,6 +1,7 @@
 import type { Readable } from 'node:stream';
 import { NoSuchKey, NotFound, paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
 import { Upload } from '@aws-sdk/lib-storage';
+import { readBytes } from '../read-bytes';
 import { ObjectNotFoundError, type ByteRange, type ObjectStorage } from './object-storage';
 
 const SOCKET_TIMEOUT_MS = 20_000;
@@ -51,6 +52,10 @@ export class S3Storage implements ObjectStorage {
     } catch (error) {
       throw error instanceof NoSuchKey ? new ObjectNotFoundError(key) : error;
     }
+  }
+
+  async readObjectBytes(key: string): Promise<Buffer> {
+    return readBytes(await this.readObject(key));
   }
 
   async getByteCount(key: string): Promise<number> {

@@ -2,6 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { scanAdtsFrames } from '@sayline/contracts';
 import { encodeAudio } from '@sayline/dev/models/speech/encode-audio';
+import { encodeWav } from '@sayline/dev/models/speech/encode-wav';
 import { generateToneSpeech } from '@sayline/dev/models/speech/tone-speech';
 import { setUpTranscriptionTest } from '@sayline/dev/testing/server/set-up-transcription-test';
 import { createUploadedNote, importAudio } from '@sayline/dev/testing/server/upload-audio';
@@ -9,7 +10,6 @@ import fc from 'fast-check';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { SAMPLE_RATE } from '../audio/pcm';
 import { withTemporaryDirectory } from '../audio/temporary-directory';
-import { encodeWav } from '../audio/wav';
 
 const { server, recognizer, readSettledNote, getUsedSeconds, listObjectNames } =
   await setUpTranscriptionTest();
