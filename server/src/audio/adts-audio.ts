@@ -1,13 +1,13 @@
 import { getAdtsDurationMs, scanAdtsFrames } from '@sayline/contracts';
-import { and, desc, eq, gte, lte, sql } from 'drizzle-orm';
+import { and, between, eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import type { Queryable } from '../database/database';
 import { definePreparedQuery } from '../database/prepared-query';
 import type { NoteRow } from '../database/schema/notes';
 import { audioParts, type AudioPartRow } from '../database/schema/transcription';
-import { findLastPart, readUploadedBytes } from './audio-parts';
-import { decodeAdtsClip } from './clip-batches';
-import { readBytes } from './read-bytes';
+import { readBytes } from '../read-bytes';
+import { findLastPart, readParts, readUploadedBytes } from './audio-parts';
+import type { AdtsClip } from './decode-audio';
 
 /** An AAC frame overlaps the one before it, so decoding starts this much before the requested time. */
 const PREROLL_MS = 300;
@@ -52,19 +52,19 @@ export async function findAdtsDurationMs(
 }
 
 /**
- * Decodes `durationMs` from each of the ascending `startTimesMs`, at a cost independent of their
+ * Reads `durationMs` from each of the ascending `startTimesMs`, at a cost independent of their
  * position. An AAC decoder's noise substitution depends on where it started, so each range is
  * decoded from its own frames: a recording and an import of it then give identical samples.
  */
-export async function decodeAdtsRanges(
+export async function readAdtsClips(
   context: ServerContext,
   noteId: string,
   startTimesMs: number[],
   durationMs: number,
-): Promise<Int16Array[]> {
+): Promise<AdtsClip[]> {
   const firstMs = Math.min(...startTimesMs) - PREROLL_MS;
   const frames = await readFrames(context, noteId, firstMs, Math.max(...startTimesMs) + durationMs);
-  const clips = startTimesMs.map(startMs => {
+  return startTimesMs.map(startMs => {
     const clipFrames = frames.filter(
       frame => frame.startMs >= startMs - PREROLL_MS && frame.startMs < startMs + durationMs,
     );
@@ -75,22 +75,35 @@ export async function decodeAdtsRanges(
       durationMs,
     };
   });
-  return Promise.all(clips.map(decodeAdtsClip));
 }
+
+/** From the last part that ends by `startMs` to the first that ends at or after `endMs`. */
+const selectPartsAroundTimes = definePreparedQuery('select_parts_around_times', database => {
+  const isOfNote = eq(audioParts.noteId, sql.placeholder('noteId'));
+  const partEndMs = audioParts.adtsDurationMs;
+  const firstEndMs = sql`(select coalesce(max(${partEndMs}), 0) from ${audioParts}
+    where ${isOfNote} and ${partEndMs} <= ${sql.placeholder('startMs')})`;
+  const lastEndMs = sql`(select coalesce(min(${partEndMs}), 'infinity') from ${audioParts}
+    where ${isOfNote} and ${partEndMs} >= ${sql.placeholder('endMs')})`;
+  return database
+    .select()
+    .from(audioParts)
+    .where(and(isOfNote, between(partEndMs, firstEndMs, lastEndMs)))
+    .orderBy(audioParts.byteOffset);
+});
 
 /** Returns the frames of the parts that cover the time from `startMs` to `endMs`. */
 async function readFrames(
-  context: ServerContext,
+  { database, storage }: ServerContext,
   noteId: string,
   startMs: number,
   endMs: number,
 ): Promise<{ startMs: number; channelCount: number; bytes: Buffer }[]> {
-  const first = await findPositionBefore(context.database, noteId, startMs);
-  const last =
-    (await findPositionAfter(context.database, noteId, endMs)) ??
-    (await findPositionBefore(context.database, noteId, endMs));
+  const parts = await selectPartsAroundTimes(database, { noteId, startMs, endMs });
+  const first = parts.find(part => (part.adtsDurationMs ?? 0) <= startMs) ?? FILE_START;
+  const last = parts.at(-1) ?? FILE_START;
   const range = { start: first.adtsByteCount ?? 0, end: (last.adtsByteCount ?? 0) - 1 };
-  const bytes = await readBytes(readUploadedBytes(context, noteId, range));
+  const bytes = await readBytes(readParts(storage, parts, range));
 
   let positionMs = first.adtsDurationMs ?? 0;
   return scanAdtsFrames(bytes).frames.map(frame => {
@@ -103,50 +116,4 @@ async function readFrames(
       bytes: bytes.subarray(frame.byteOffset, frame.byteOffset + frame.frameByteCount),
     };
   });
-}
-
-const selectPartBefore = definePreparedQuery('select_part_before', database =>
-  database
-    .select()
-    .from(audioParts)
-    .where(
-      and(
-        eq(audioParts.noteId, sql.placeholder('noteId')),
-        lte(audioParts.adtsDurationMs, sql.placeholder('timeMs')),
-      ),
-    )
-    .orderBy(desc(audioParts.adtsDurationMs))
-    .limit(1),
-);
-
-async function findPositionBefore(
-  database: Queryable,
-  noteId: string,
-  timeMs: number,
-): Promise<AdtsPosition> {
-  const [part] = await selectPartBefore(database, { noteId, timeMs });
-  return part ?? FILE_START;
-}
-
-const selectPartAfter = definePreparedQuery('select_part_after', database =>
-  database
-    .select()
-    .from(audioParts)
-    .where(
-      and(
-        eq(audioParts.noteId, sql.placeholder('noteId')),
-        gte(audioParts.adtsDurationMs, sql.placeholder('timeMs')),
-      ),
-    )
-    .orderBy(audioParts.adtsDurationMs)
-    .limit(1),
-);
-
-async function findPositionAfter(
-  database: Queryable,
-  noteId: string,
-  timeMs: number,
-): Promise<AdtsPosition | undefined> {
-  const [part] = await selectPartAfter(database, { noteId, timeMs });
-  return part;
 }

@@ -2,18 +2,32 @@ import { createWriteStream } from 'node:fs';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { and, desc, eq, gte, lte, sql } from 'drizzle-orm';
+import { pMapIterable } from 'p-map';
 import type { ServerContext } from '../context';
 import type { Queryable } from '../database/database';
 import { definePreparedQuery } from '../database/prepared-query';
 import type { NoteRow } from '../database/schema/notes';
 import { audioParts, type AudioPartRow } from '../database/schema/transcription';
 import { getNotePrefix } from '../notes/note-objects';
-import type { ByteRange } from '../storage/object-storage';
+import type { ByteRange, ObjectStorage } from '../storage/object-storage';
 import { withTemporaryDirectory } from './temporary-directory';
+
+const READ_AHEAD_COUNT = 4;
 
 export function getPartsPrefix(noteId: string): string {
   return `${getNotePrefix(noteId)}parts/`;
 }
+
+export const insertPart = definePreparedQuery('insert_part', database =>
+  database.insert(audioParts).values({
+    noteId: sql.placeholder('noteId'),
+    byteOffset: sql.placeholder('byteOffset'),
+    byteCount: sql.placeholder('byteCount'),
+    objectKey: sql.placeholder('objectKey'),
+    adtsByteCount: sql.placeholder('adtsByteCount'),
+    adtsDurationMs: sql.placeholder('adtsDurationMs'),
+  }),
+);
 
 const selectLastPart = definePreparedQuery('select_last_part', database =>
   database
@@ -55,21 +69,33 @@ export async function* readUploadedBytes(
   noteId: string,
   range: ByteRange,
 ): AsyncGenerator<Buffer> {
-  const parts = await selectPartsInRange(database, { noteId, ...range });
+  yield* readParts(storage, await selectPartsInRange(database, { noteId, ...range }), range);
+}
+
+/** Yields `range` of the uploaded bytes from consecutive `parts`, which must cover it. */
+export async function* readParts(
+  storage: ObjectStorage,
+  parts: AudioPartRow[],
+  range: ByteRange,
+): AsyncGenerator<Buffer> {
+  const touchedParts = parts.filter(
+    ({ byteOffset, byteCount }) => byteOffset <= range.end && byteOffset + byteCount > range.start,
+  );
+  const readPart = async ({ objectKey, byteOffset }: AudioPartRow): Promise<Buffer> =>
+    (await storage.readObjectBytes(objectKey)).subarray(
+      Math.max(0, range.start - byteOffset),
+      range.end + 1 - byteOffset,
+    );
 
   let position = range.start;
-  for (const { objectKey, byteOffset, byteCount } of parts) {
-    const partRange = {
-      start: position - byteOffset,
-      end: Math.min(byteCount - 1, range.end - byteOffset),
-    };
-    for await (const bytes of await storage.readObject(objectKey, partRange)) {
-      position += bytes.length;
-      yield bytes;
-    }
+  for await (const bytes of pMapIterable(touchedParts, readPart, {
+    concurrency: READ_AHEAD_COUNT,
+  })) {
+    position += bytes.length;
+    yield bytes;
   }
   if (position !== range.end + 1) {
-    throw new Error(`The parts of note ${noteId} end at byte ${position}, not ${range.end + 1}`);
+    throw new Error(`The uploaded parts end at byte ${position}, not ${range.end + 1}`);
   }
 }
 

@@ -2,24 +2,16 @@ import DataLoader from 'dataloader';
 import { ignoreAudioError } from './audio-error';
 import { decodeAdtsClips, type AdtsClip } from './decode-audio';
 
-/** Starting ffmpeg costs as much CPU as decoding about ten clips. */
-const BATCH_INTERVAL_MS = 250;
-/** After an idle time, this many further batches start without that interval. */
-const BURST_BATCH_COUNT = 3;
-const MAX_BATCH_CLIP_COUNT = 20;
+/** Starting ffmpeg costs as much CPU as decoding about twenty clips, so a busy process waits. */
+const DELAY_PER_RECENT_CLIP_MS = 40;
+const MAX_DELAY_MS = 1000;
+const RECENT_DURATION_MS = 1000;
+const MAX_BATCH_CLIP_COUNT = 40;
 
-let nextBatchTimeMs = -Infinity;
-
-/** A token bucket. */
-function scheduleBatch(dispatch: () => void): void {
-  const nowMs = performance.now();
-  const startTimeMs = Math.max(nextBatchTimeMs, nowMs - BURST_BATCH_COUNT * BATCH_INTERVAL_MS);
-  nextBatchTimeMs = startTimeMs + BATCH_INTERVAL_MS;
-  setTimeout(dispatch, Math.max(0, startTimeMs - nowMs));
-}
+let recentClipCount = 0;
 
 /** An undecodable clip gives no samples, so that it does not cost the transcript of the others. */
-async function decodeReadableClips(clips: readonly AdtsClip[]): Promise<Int16Array[]> {
+export async function decodeReadableClips(clips: readonly AdtsClip[]): Promise<Int16Array[]> {
   const results = await decodeAdtsClips(clips).catch(ignoreAudioError);
   if (results || clips.length === 1) {
     return results ?? [new Int16Array(0)];
@@ -30,10 +22,14 @@ async function decodeReadableClips(clips: readonly AdtsClip[]): Promise<Int16Arr
 const clipLoader = new DataLoader(decodeReadableClips, {
   cache: false,
   maxBatchSize: MAX_BATCH_CLIP_COUNT,
-  batchScheduleFn: scheduleBatch,
+  batchScheduleFn: dispatch =>
+    setTimeout(dispatch, Math.min(MAX_DELAY_MS, recentClipCount * DELAY_PER_RECENT_CLIP_MS)),
 });
 
 /** Starts at once in an idle process. In a busy one, the clips of all notes share ffmpeg runs. */
 export function decodeAdtsClip(clip: AdtsClip): Promise<Int16Array> {
-  return clipLoader.load(clip);
+  const samples = clipLoader.load(clip);
+  recentClipCount++;
+  setTimeout(() => recentClipCount--, RECENT_DURATION_MS).unref();
+  return samples;
 }

@@ -1,28 +1,29 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_AUDIO_BYTE_COUNT, MAX_UPLOAD_PART_BYTE_COUNT } from '@sayline/contracts';
-import { and, eq, ne, sum } from 'drizzle-orm';
+import { and, eq, ne, sql, sum } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import { runTransaction, type Queryable, type Transaction } from '../database/database';
+import { definePreparedQuery } from '../database/prepared-query';
 import { notes, type NoteRow } from '../database/schema/notes';
 import { audioParts, type AudioPartRow } from '../database/schema/transcription';
 import { ApiError } from '../http/api-error';
 import type { RouteHandler } from '../http/route-handler';
 import { createNoteDeletedError, lockNoteIfExists } from '../notes/note-access';
-import { updateNote } from '../notes/update-note';
+import { updateNote, updateNoteWithoutSync } from '../notes/update-note';
 import { continueLiveTranscription } from '../transcription/live-transcription';
-import { assertDurationWithinLimit } from './audio-error';
-import { getPartsPrefix } from './audio-parts';
 import { getAdtsPositionAfter } from './adts-audio';
+import { assertDurationWithinLimit } from './audio-error';
+import { getPartsPrefix, insertPart } from './audio-parts';
 
 /** Per account, in all notes that are not `done`: ten imports of the largest size. */
 export const MAX_UNTRANSCRIBED_BYTE_COUNT = 10 * MAX_AUDIO_BYTE_COUNT;
-/** A note with this many parts takes no further small one. A 4-hour recording has 7,200. */
+/** A note with this many parts takes no further small one. A 4-hour recording has 2,880. */
 export const MAX_PART_COUNT = 30_000;
 const SMALL_PART_BYTE_COUNT = 4096;
 
 export const uploadAudioPart: RouteHandler<'uploadAudioPart'> = async (context, call) => {
   const { byteOffset } = call.query;
-  const bytes = new Uint8Array(call.body);
+  const bytes = call.body as Uint8Array;
   const endOffset = byteOffset + bytes.length;
 
   let { note } = call;
@@ -76,6 +77,13 @@ async function appendPart(
   return currentNote;
 }
 
+const selectUntranscribedByteCount = definePreparedQuery('select_untranscribed_bytes', database =>
+  database
+    .select({ byteCount: sum(notes.audioByteCount).mapWith(Number) })
+    .from(notes)
+    .where(and(eq(notes.ownerId, sql.placeholder('ownerId')), ne(notes.status, 'done'))),
+);
+
 async function assertWithinLimits(
   database: Queryable,
   note: NoteRow,
@@ -104,10 +112,7 @@ async function assertWithinLimits(
   if (countMebibytes(audioByteCount + addedByteCount) === countMebibytes(audioByteCount)) {
     return;
   }
-  const [untranscribed] = await database
-    .select({ byteCount: sum(notes.audioByteCount).mapWith(Number) })
-    .from(notes)
-    .where(and(eq(notes.ownerId, note.ownerId), ne(notes.status, 'done')));
+  const [untranscribed] = await selectUntranscribedByteCount(database, { ownerId: note.ownerId });
   if ((untranscribed?.byteCount ?? 0) + addedByteCount > MAX_UNTRANSCRIBED_BYTE_COUNT) {
     throw new ApiError(
       'untranscribed_audio_limit_exceeded',
@@ -121,7 +126,7 @@ async function recordPart(
   note: NoteRow,
   part: AudioPartRow,
 ): Promise<NoteRow> {
-  await transaction.insert(audioParts).values(part);
+  await insertPart(transaction, part);
   if (note.source === 'recorded' && part.adtsDurationMs) {
     await continueLiveTranscription(transaction, note, Math.floor(part.adtsDurationMs));
   }
@@ -132,6 +137,5 @@ async function recordPart(
     return updateNote(transaction, note.id, { ...values, ...status });
   }
   // Not recorded for sync, which would send the note to every phone for each part.
-  await transaction.update(notes).set(values).where(eq(notes.id, note.id));
-  return { ...note, ...values };
+  return updateNoteWithoutSync(transaction, note.id, values);
 }

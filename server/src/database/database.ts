@@ -5,6 +5,8 @@ import type { Logger } from 'pino';
 import { StartupError } from '../startup-error';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** A new connection has to prepare its queries again. The default is 10 s. */
+const IDLE_TIMEOUT_MS = 300_000;
 const DEADLOCK_DETECTED = '40P01';
 const MAX_TRANSACTION_ATTEMPTS = 3;
 
@@ -18,6 +20,7 @@ export function createPool(databaseUrl: string, size: number, logger: Logger): p
     connectionString: databaseUrl,
     max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
   });
   // An 'error' event without a listener ends the process. The pool repeats its clients' events.
   pool.on('error', () => {});
@@ -47,7 +50,7 @@ export async function connectDatabase(
 }
 
 /** Returns the SQLSTATE of a failed query, or undefined for any other error. */
-export function getSqlState(error: unknown): string | undefined {
+function getSqlState(error: unknown): string | undefined {
   const cause = error instanceof DrizzleQueryError ? error.cause : error;
   return cause instanceof pg.DatabaseError ? cause.code : undefined;
 }

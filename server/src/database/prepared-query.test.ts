@@ -1,9 +1,10 @@
 import { setUpTestServer } from '@sayline/dev/testing/server/set-up-test-server';
 import { eq, sql } from 'drizzle-orm';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { runTransaction } from './database';
-import { definePreparedQuery } from './prepared-query';
+import { definePreparedQuery, definePreparedUpdate } from './prepared-query';
 import { users } from './schema/accounts';
+import { notes } from './schema/notes';
 
 const server = await setUpTestServer();
 const { database } = server.context;
@@ -34,4 +35,37 @@ it('runs in the transaction that it is given', async () => {
   });
 
   expect(rows).toEqual([{ email: 'new@example.com' }]);
+});
+
+describe('an update', () => {
+  const retranscription = { language: 'es', status: 'pending', progress: 0 };
+  const updateNoteRow = definePreparedUpdate('test_update_note', notes, (queryable, assignments) =>
+    queryable
+      .update(notes)
+      .set(assignments)
+      .where(eq(notes.id, sql.placeholder('id')))
+      .returning({
+        title: notes.title,
+        retranscription: notes.retranscription,
+        isSqlNull: sql`${notes.retranscription} is null`,
+      }),
+  );
+
+  it('changes only the columns that have a value', async () => {
+    const noteId = await (await server.signIn()).createNote();
+    await updateNoteRow(database, noteId, { title: 'Kept' });
+
+    const [row] = await updateNoteRow(database, noteId, { title: undefined, retranscription });
+
+    expect(row).toMatchObject({ title: 'Kept', retranscription });
+  });
+
+  it("stores null in a jsonb column as SQL's NULL", async () => {
+    const noteId = await (await server.signIn()).createNote();
+    await updateNoteRow(database, noteId, { retranscription });
+
+    const [row] = await updateNoteRow(database, noteId, { retranscription: null });
+
+    expect(row.isSqlNull).toBe(true);
+  });
 });

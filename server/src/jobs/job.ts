@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import type { Queryable } from '../database/database';
+import { definePreparedQuery } from '../database/prepared-query';
 
 /** Each pool has its own concurrency, so that one kind of work cannot starve another. */
 export type JobPool = 'speech' | 'language' | 'audio' | 'playback' | 'general';
@@ -38,6 +39,19 @@ export interface EnqueueOptions {
   jobKey?: string;
 }
 
+const addJob = definePreparedQuery('add_job', database =>
+  database.select({ id: sql<string | null>`id` }).from(
+    sql`graphile_worker.add_job(
+      identifier => ${sql.placeholder('name')},
+      payload => ${sql.placeholder('payload')}::json,
+      run_at => now() + ${sql.placeholder('delayMs')} * interval '1 millisecond',
+      max_attempts => ${QUEUE_MAX_ATTEMPTS},
+      job_key => ${sql.placeholder('jobKey')},
+      priority => ${sql.placeholder('priority')}
+    )`,
+  ),
+);
+
 /** Pass a transaction to enqueue atomically with its other writes. A payload holds only ids. */
 export async function enqueueJob<Payload>(
   database: Queryable,
@@ -45,17 +59,11 @@ export async function enqueueJob<Payload>(
   payload: Payload,
   options: EnqueueOptions = {},
 ): Promise<void> {
-  const { rows } = await database.execute<{ id: string | null }>(sql`
-    select id from graphile_worker.add_job(
-      identifier => ${job.name},
-      payload => ${JSON.stringify(payload)}::json,
-      run_at => now() + ${options.delayMs ?? 0} * interval '1 millisecond',
-      max_attempts => ${QUEUE_MAX_ATTEMPTS},
-      job_key => ${options.jobKey ?? null},
-      priority => ${options.priority ?? 0}
-    )`);
+  const { priority = 0, delayMs = 0, jobKey = null } = options;
+  const values = { name: job.name, payload: JSON.stringify(payload), priority, delayMs, jobKey };
+  const [addedJob] = await addJob(database, values);
   // add_job adds nothing when a worker takes the job with this key during the call.
-  if (!rows[0]?.id) {
+  if (!addedJob?.id) {
     await enqueueJob(database, job, payload, options);
   }
 }

@@ -1,14 +1,33 @@
 import { sql } from 'drizzle-orm';
 import type { Transaction } from '../database/database';
+import { definePreparedQuery } from '../database/prepared-query';
 import { fieldEdits } from '../database/schema/sync';
 
-export interface EditScope {
+interface EditScope {
   userId: string;
   /** The note that the field belongs to, if any. */
   noteId?: string;
   /** From the request; the current time when omitted. */
   editedAt: string | undefined;
 }
+
+const upsertFieldEdit = definePreparedQuery('upsert_field_edit', database =>
+  database
+    .insert(fieldEdits)
+    .values({
+      userId: sql.placeholder('userId'),
+      noteId: sql.placeholder('noteId'),
+      fieldKey: sql.placeholder('fieldKey'),
+      editedAt: sql`least(
+        ${sql.placeholder('editedAt')}::timestamptz, date_trunc('milliseconds', clock_timestamp()))`,
+    })
+    .onConflictDoUpdate({
+      target: [fieldEdits.userId, fieldEdits.fieldKey],
+      set: { editedAt: sql`excluded.edited_at` },
+      setWhere: sql`${fieldEdits.editedAt} <= excluded.edited_at`,
+    })
+    .returning({ fieldKey: fieldEdits.fieldKey }),
+);
 
 /**
  * Records an edit to `fieldName`, and returns false when a later edit has already arrived.
@@ -19,21 +38,12 @@ export async function claimFieldEdit(
   { userId, noteId, editedAt }: EditScope,
   fieldName: string,
 ): Promise<boolean> {
-  const editTime = editedAt ? new Date(editedAt).toISOString() : null;
-  const claimedRows = await transaction
-    .insert(fieldEdits)
-    .values({
-      userId,
-      noteId,
-      fieldKey: noteId ? `${noteId}/${fieldName}` : fieldName,
-      editedAt: sql`least(${editTime}::timestamptz, date_trunc('milliseconds', clock_timestamp()))`,
-    })
-    .onConflictDoUpdate({
-      target: [fieldEdits.userId, fieldEdits.fieldKey],
-      set: { editedAt: sql`excluded.edited_at` },
-      setWhere: sql`${fieldEdits.editedAt} <= excluded.edited_at`,
-    })
-    .returning({ fieldKey: fieldEdits.fieldKey });
+  const claimedRows = await upsertFieldEdit(transaction, {
+    userId,
+    noteId: noteId ?? null,
+    fieldKey: noteId ? `${noteId}/${fieldName}` : fieldName,
+    editedAt: editedAt ? new Date(editedAt).toISOString() : null,
+  });
   return claimedRows.length > 0;
 }
 

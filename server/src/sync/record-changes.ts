@@ -1,11 +1,12 @@
 import { SEGMENT_PAGE_SIZE } from '@sayline/contracts';
 import { and, eq, sql } from 'drizzle-orm';
 import { isAnyOf, type Transaction } from '../database/database';
+import { definePreparedStatement } from '../database/prepared-query';
 import { notes, type NoteRow } from '../database/schema/notes';
 import { syncChanges, syncCounters, type SyncChangeRow } from '../database/schema/sync';
 import { listMemberIds, lockTeam } from '../teams/membership';
 
-export type ChangedEntity = Omit<SyncChangeRow, 'userId' | 'version'>;
+type ChangedEntity = Omit<SyncChangeRow, 'userId' | 'version'>;
 
 /** What changed along with a note. Name a deleted translation or answer like a changed one. */
 export interface NoteChanges {
@@ -23,6 +24,24 @@ export function describeEntity(
   return { entityType, entityId, pageIndex: 0, parentNoteId };
 }
 
+const upsertChanges = definePreparedStatement(
+  'upsert_changes',
+  sql`
+    with counter as (
+      update ${syncCounters} set version = version + ${sql.placeholder('rowCount')}
+      where user_id = ${sql.placeholder('userId')}
+      returning user_id, version - ${sql.placeholder('rowCount')} as previous_version
+    )
+    insert into ${syncChanges}
+      (user_id, entity_type, entity_id, page_index, parent_note_id, version)
+    select user_id, "entityType", "entityId", "pageIndex", "parentNoteId",
+      previous_version + "versionOffset"
+    from counter, json_to_recordset(${sql.placeholder('rows')}::json) as entity(
+      "entityType" text, "entityId" uuid, "pageIndex" int, "parentNoteId" uuid, "versionOffset" int
+    )
+    on conflict on constraint sync_changes_pk do update set version = excluded.version`,
+);
+
 /**
  * Makes `entities` part of the next pull of each user. The user's counter stays locked until the
  * commit, so versions become visible in order and a cursor never passes an uncommitted change.
@@ -36,20 +55,7 @@ export async function recordChanges(
   const rows = entities.map((entity, index) => ({ ...entity, versionOffset: index + 1 }));
   // A fixed order keeps two transactions from deadlocking on the counters.
   for (const userId of [...new Set(userIds)].sort()) {
-    await transaction.execute(sql`
-      with counter as (
-        update ${syncCounters} set version = version + ${rows.length}
-        where user_id = ${userId}
-        returning user_id, version - ${rows.length} as previous_version
-      )
-      insert into ${syncChanges}
-        (user_id, entity_type, entity_id, page_index, parent_note_id, version)
-      select user_id, "entityType", "entityId", "pageIndex", "parentNoteId",
-        previous_version + "versionOffset"
-      from counter, json_to_recordset(${JSON.stringify(rows)}::json) as entity(
-        "entityType" text, "entityId" uuid, "pageIndex" int, "parentNoteId" uuid, "versionOffset" int
-      )
-      on conflict on constraint sync_changes_pk do update set version = excluded.version`);
+    await upsertChanges(transaction, { userId, rows: JSON.stringify(rows), rowCount: rows.length });
   }
 }
 

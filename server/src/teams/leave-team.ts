@@ -13,7 +13,7 @@ async function withdrawNotes(
 ): Promise<void> {
   const withdrawnNotes = await transaction
     .update(notes)
-    .set({ teamId: null })
+    .set({ teamId: null, updatedAt: new Date() })
     .where(condition)
     .returning({ id: notes.id, ownerId: notes.ownerId });
   for (const memberId of memberIds) {

@@ -1,9 +1,9 @@
 import { AUTO_LANGUAGE } from '@sayline/contracts';
-import { and, eq, gte, isNotNull, isNull, ne, type SQL } from 'drizzle-orm';
+import { and, eq, gte, isNotNull, isNull, ne, sql } from 'drizzle-orm';
 import { convertBytesToSamples } from '../audio/pcm';
-import { readBytes } from '../audio/read-bytes';
 import type { ServerContext } from '../context';
 import type { Transaction } from '../database/database';
+import { definePreparedQuery } from '../database/prepared-query';
 import { users } from '../database/schema/accounts';
 import { notes, type NoteRow } from '../database/schema/notes';
 import {
@@ -34,6 +34,38 @@ interface ChunkKey extends RunKey {
   chunkIndex: number;
 }
 
+const IS_PENDING_CHUNK = and(
+  eq(transcriptionChunks.runId, sql.placeholder('runId')),
+  eq(transcriptionChunks.index, sql.placeholder('chunkIndex')),
+  isNull(transcriptionChunks.words),
+);
+
+const selectPendingChunk = definePreparedQuery('select_pending_chunk', database =>
+  database
+    .select({
+      chunk: transcriptionChunks,
+      run: transcriptionRuns,
+      status: notes.status,
+      vocabulary: users.vocabulary,
+    })
+    .from(transcriptionChunks)
+    .innerJoin(transcriptionRuns, eq(transcriptionRuns.id, transcriptionChunks.runId))
+    .innerJoin(notes, eq(notes.id, transcriptionRuns.noteId))
+    .innerJoin(users, eq(users.id, notes.ownerId))
+    .where(IS_PENDING_CHUNK),
+);
+
+const updatePendingChunk = definePreparedQuery('update_pending_chunk', database =>
+  database
+    .update(transcriptionChunks)
+    .set({
+      words: sql`${sql.placeholder('words')}`,
+      language: sql`${sql.placeholder('language')}`,
+      isDefective: sql`${sql.placeholder('isDefective')}`,
+    })
+    .where(IS_PENDING_CHUNK),
+);
+
 export const recognizeChunkJob: Job<ChunkKey> = {
   name: 'recognize_chunk',
   pool: 'speech',
@@ -41,18 +73,7 @@ export const recognizeChunkJob: Job<ChunkKey> = {
   maxAttempts: 5,
 
   async run(context, key) {
-    const [row] = await context.database
-      .select({
-        chunk: transcriptionChunks,
-        run: transcriptionRuns,
-        status: notes.status,
-        vocabulary: users.vocabulary,
-      })
-      .from(transcriptionChunks)
-      .innerJoin(transcriptionRuns, eq(transcriptionRuns.id, transcriptionChunks.runId))
-      .innerJoin(notes, eq(notes.id, transcriptionRuns.noteId))
-      .innerJoin(users, eq(users.id, notes.ownerId))
-      .where(matchPendingChunk(key));
+    const [row] = await selectPendingChunk(context.database, { ...key });
     if (!row || hasRunFailed(row.run)) {
       return;
     }
@@ -66,14 +87,18 @@ export const recognizeChunkJob: Job<ChunkKey> = {
       vocabulary: row.vocabulary,
     });
     await withLockedRun(context, key, async (transaction, note, run) => {
-      await transaction.update(transcriptionChunks).set(result).where(matchPendingChunk(key));
+      await updatePendingChunk(transaction, {
+        ...key,
+        ...result,
+        words: JSON.stringify(result.words),
+      });
       await advanceRun(context, transaction, note, run);
     });
   },
 
   async handleExhaustion(context, key) {
     await withLockedRun(context, key, async (transaction, note, run) => {
-      if (await transaction.$count(transcriptionChunks, matchPendingChunk(key))) {
+      if ((await selectPendingChunk(transaction, { ...key })).length > 0) {
         const error = new ApiError(
           'recognizer_unavailable',
           'The speech recognizer is unavailable',
@@ -125,14 +150,6 @@ export async function advanceRun(
   await publishChunks(transaction, note, currentRun, speechRecognizer.modelVersion);
 }
 
-function matchPendingChunk({ runId, chunkIndex }: ChunkKey): SQL | undefined {
-  return and(
-    eq(transcriptionChunks.runId, runId),
-    eq(transcriptionChunks.index, chunkIndex),
-    isNull(transcriptionChunks.words),
-  );
-}
-
 /**
  * The priority is the number of chunks that the reader is waiting for before this one. A short or
  * live note therefore runs before all but the next few chunks of a long import.
@@ -166,7 +183,7 @@ async function loadSamples(
   if (samplesKey === null) {
     return decodeAdtsChunk(context, noteId, index);
   }
-  return convertBytesToSamples(await readBytes(await context.storage.readObject(samplesKey)));
+  return convertBytesToSamples(await context.storage.readObjectBytes(samplesKey));
 }
 
 /**

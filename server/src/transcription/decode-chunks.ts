@@ -1,5 +1,6 @@
-import { decodeAdtsRanges, findAdtsDurationMs } from '../audio/adts-audio';
+import { findAdtsDurationMs, readAdtsClips } from '../audio/adts-audio';
 import { withAudioFile } from '../audio/audio-parts';
+import { decodeAdtsClip, decodeReadableClips } from '../audio/clip-batches';
 import { decodeFileWindows } from '../audio/decode-audio';
 import type { ServerContext } from '../context';
 import type { NoteRow } from '../database/schema/notes';
@@ -14,8 +15,8 @@ export async function decodeAdtsChunk(
   index: number,
 ): Promise<Int16Array> {
   const startTimesMs = [getChunkStartMs(index)];
-  const [samples] = await decodeAdtsRanges(context, noteId, startTimesMs, CHUNK_DURATION_MS);
-  return samples ?? new Int16Array(0);
+  const [clip] = await readAdtsClips(context, noteId, startTimesMs, CHUNK_DURATION_MS);
+  return clip ? decodeAdtsClip(clip) : new Int16Array(0);
 }
 
 /** Calls `consume` with the samples of all chunks in order, which are decoded as it reads them. */
@@ -45,6 +46,8 @@ async function* decodeAdtsChunks(
   for (let index = 0; index < chunkCount; index += ADTS_CHUNKS_PER_PROCESS) {
     signal.throwIfAborted();
     const batch = startTimesMs.slice(index, index + ADTS_CHUNKS_PER_PROCESS);
-    yield* await decodeAdtsRanges(context, noteId, batch, CHUNK_DURATION_MS);
+    yield* await decodeReadableClips(
+      await readAdtsClips(context, noteId, batch, CHUNK_DURATION_MS),
+    );
   }
 }

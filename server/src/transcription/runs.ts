@@ -7,7 +7,7 @@ import {
   type Queryable,
   type Transaction,
 } from '../database/database';
-import { definePreparedQuery } from '../database/prepared-query';
+import { definePreparedQuery, definePreparedUpdate } from '../database/prepared-query';
 import type { NoteRow } from '../database/schema/notes';
 import {
   transcriptionChunks,
@@ -92,12 +92,22 @@ export async function createRun(
   );
 }
 
-export async function updateRun(
-  transaction: Transaction,
-  run: RunRow,
+const updateRunRow = definePreparedUpdate(
+  'update_run',
+  transcriptionRuns,
+  (database, assignments) =>
+    database
+      .update(transcriptionRuns)
+      .set(assignments)
+      .where(eq(transcriptionRuns.id, sql.placeholder('id'))),
+);
+
+export async function updateRun<Run extends Pick<RunRow, 'id'>>(
+  database: Queryable,
+  run: Run,
   values: Partial<RunRow>,
-): Promise<RunRow> {
-  await transaction.update(transcriptionRuns).set(values).where(eq(transcriptionRuns.id, run.id));
+): Promise<Run> {
+  await updateRunRow(database, run.id, values);
   return { ...run, ...values };
 }
 
@@ -128,6 +138,9 @@ export async function listRecognizedChunks(
   run: RunRow,
   startIndex: number,
 ): Promise<RecognizedChunk[]> {
+  if (startIndex === run.scheduledChunkCount) {
+    return [];
+  }
   const range = { runId: run.id, startIndex, chunkCount: run.scheduledChunkCount };
   const chunks = await selectRecognizedChunks(database, range);
   return chunks.map(chunk => ({ ...chunk, words: chunk.words ?? [] }));

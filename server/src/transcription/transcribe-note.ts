@@ -1,16 +1,16 @@
-import { eq } from 'drizzle-orm';
+import { findAdtsDurationMs } from '../audio/adts-audio';
 import { AudioError } from '../audio/audio-error';
 import { joinAudioJob } from '../audio/join-audio-job';
 import { measureUploadedFile } from '../audio/measure-uploaded-file';
-import { findAdtsDurationMs } from '../audio/adts-audio';
 import type { ServerContext } from '../context';
 import { runTransaction, type Transaction } from '../database/database';
-import { notes, type NoteRow } from '../database/schema/notes';
+import type { NoteRow } from '../database/schema/notes';
 import { ApiError } from '../http/api-error';
 import type { RouteHandler } from '../http/route-handler';
 import { enqueueJob } from '../jobs/job';
 import { lockNote } from '../notes/note-access';
 import { getNoteForReader } from '../notes/note-view';
+import { updateNoteWithoutSync } from '../notes/update-note';
 import { startTranscription } from './start-transcription';
 import { createUsageLimitError, rejectAudio } from './stop-run';
 
@@ -86,6 +86,5 @@ async function completeAudio(
   await enqueueJob(transaction, joinAudioJob, { noteId: note.id }, { priority });
   const values = { isAudioComplete: true, durationMs, provisionalText: null };
   // Not recorded for sync here: the status change that follows takes that lock last.
-  await transaction.update(notes).set(values).where(eq(notes.id, note.id));
-  return { ...note, ...values };
+  return updateNoteWithoutSync(transaction, note.id, values);
 }

@@ -1,6 +1,7 @@
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Entitlement } from '../billing/entitlement';
 import { getFirstRow, type Queryable, type Transaction } from '../database/database';
+import { definePreparedQuery } from '../database/prepared-query';
 import { teamSeats } from '../database/schema/teams';
 import { deletedMemberUsage, usageEntries } from '../database/schema/usage';
 
@@ -16,23 +17,36 @@ export function getPayingSeatId({ plan, membership }: Entitlement): string | nul
   return plan === 'teams' && membership ? membership.seatId : null;
 }
 
-export async function sumEntrySeconds(
-  database: Queryable,
+/** Prepares the sum of the seconds in the ledger entries that match `condition`. */
+export function defineSecondsSum(
+  name: string,
   condition: SQL | undefined,
-): Promise<number> {
-  const rows = await database
-    .select({ seconds: sql<number>`coalesce(sum(${usageEntries.seconds}), 0)::int` })
-    .from(usageEntries)
-    .where(condition);
-  return getFirstRow(rows).seconds;
+): (database: Queryable, placeholderValues: Record<string, string>) => Promise<number> {
+  const selectSum = definePreparedQuery(name, database =>
+    database
+      .select({ seconds: sql<number>`coalesce(sum(${usageEntries.seconds}), 0)::int` })
+      .from(usageEntries)
+      .where(condition),
+  );
+  return async (database, values) => getFirstRow(await selectSum(database, values)).seconds;
 }
+
+const IS_OF_CURRENT_MONTH = eq(usageEntries.month, CURRENT_MONTH);
+const IS_OF_USER = eq(usageEntries.userId, sql.placeholder('userId'));
+
+const sumUserSeconds = defineSecondsSum('sum_user_seconds', and(IS_OF_USER, IS_OF_CURRENT_MONTH));
+const sumSeatlessSeconds = defineSecondsSum(
+  'sum_seatless_seconds',
+  and(IS_OF_USER, IS_OF_CURRENT_MONTH, isNull(usageEntries.seatId)),
+);
+const sumSeatSeconds = defineSecondsSum(
+  'sum_seat_seconds',
+  and(eq(usageEntries.seatId, sql.placeholder('seatId')), IS_OF_CURRENT_MONTH),
+);
 
 /** This month's seconds of everyone who has held the seat. */
 export async function getSeatUsedSeconds(database: Queryable, seatId: string): Promise<number> {
-  const entrySeconds = await sumEntrySeconds(
-    database,
-    and(eq(usageEntries.seatId, seatId), eq(usageEntries.month, CURRENT_MONTH)),
-  );
+  const entrySeconds = await sumSeatSeconds(database, { seatId });
   const [deleted] = await database
     .select()
     .from(deletedMemberUsage)
@@ -53,14 +67,8 @@ export function getUsedSeconds(
   if (seatId) {
     return getSeatUsedSeconds(database, seatId);
   }
-  return sumEntrySeconds(
-    database,
-    and(
-      eq(usageEntries.userId, userId),
-      eq(usageEntries.month, CURRENT_MONTH),
-      entitlement.plan === 'solo' ? isNull(usageEntries.seatId) : undefined,
-    ),
-  );
+  const sumSeconds = entitlement.plan === 'solo' ? sumSeatlessSeconds : sumUserSeconds;
+  return sumSeconds(database, { userId });
 }
 
 /** Call before deleting a user, whose entries would otherwise return their seconds to the seats. */
@@ -73,7 +81,7 @@ export async function preserveSeatUsage(transaction: Transaction, userId: string
     })
     .from(usageEntries)
     .innerJoin(teamSeats, eq(teamSeats.id, usageEntries.seatId))
-    .where(and(eq(usageEntries.userId, userId), eq(usageEntries.month, CURRENT_MONTH)))
+    .where(and(eq(usageEntries.userId, userId), IS_OF_CURRENT_MONTH))
     .groupBy(teamSeats.id, usageEntries.month);
   await transaction
     .insert(deletedMemberUsage)

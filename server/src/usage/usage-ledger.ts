@@ -1,12 +1,12 @@
 import { MONTHLY_LIMIT_MINUTES } from '@sayline/contracts';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { lockUser } from '../accounts/users';
 import { getEntitlement, type Entitlement } from '../billing/entitlement';
 import type { Queryable, Transaction } from '../database/database';
 import { usageEntries } from '../database/schema/usage';
-import { CURRENT_MONTH, getPayingSeatId, getUsedSeconds, sumEntrySeconds } from './monthly-usage';
+import { CURRENT_MONTH, defineSecondsSum, getPayingSeatId, getUsedSeconds } from './monthly-usage';
 
-export interface UsageCharge {
+interface UsageCharge {
   userId: string;
   noteId: string;
   /** Identifies the charge within the note, so that a retry is not charged again. */
@@ -14,16 +14,27 @@ export interface UsageCharge {
   seconds: number;
 }
 
-function matchCharge(noteId: string, chargeKey: string): SQL | undefined {
+type Parameter = string | Placeholder;
+
+function matchCharge(noteId: Parameter, chargeKey: Parameter): SQL | undefined {
   return and(eq(usageEntries.noteId, noteId), eq(usageEntries.chargeKey, chargeKey));
 }
 
-function matchChargePrefix(noteId: string, chargeKeyPrefix: string): SQL | undefined {
+function matchChargePrefix(noteId: Parameter, chargeKeyPrefix: Parameter): SQL | undefined {
   return and(
     eq(usageEntries.noteId, noteId),
     sql`starts_with(${usageEntries.chargeKey}, ${chargeKeyPrefix})`,
   );
 }
+
+const sumChargeSeconds = defineSecondsSum(
+  'sum_charge_seconds',
+  matchCharge(sql.placeholder('noteId'), sql.placeholder('chargeKey')),
+);
+const sumPrefixSeconds = defineSecondsSum(
+  'sum_prefix_seconds',
+  matchChargePrefix(sql.placeholder('noteId'), sql.placeholder('chargeKeyPrefix')),
+);
 
 async function getRemainingPlanSeconds(
   database: Queryable,
@@ -46,8 +57,7 @@ export async function chargeUsage(transaction: Transaction, charge: UsageCharge)
   const { userId, noteId, chargeKey, seconds } = charge;
   await lockUser(transaction, userId);
   const entitlement = await getEntitlement(transaction, userId);
-  const addedSeconds =
-    seconds - (await sumEntrySeconds(transaction, matchCharge(noteId, chargeKey)));
+  const addedSeconds = seconds - (await sumChargeSeconds(transaction, { noteId, chargeKey }));
   if (addedSeconds > (await getRemainingPlanSeconds(transaction, userId, entitlement))) {
     return false;
   }
@@ -84,5 +94,5 @@ export function getChargedSeconds(
   noteId: string,
   chargeKeyPrefix: string,
 ): Promise<number> {
-  return sumEntrySeconds(database, matchChargePrefix(noteId, chargeKeyPrefix));
+  return sumPrefixSeconds(database, { noteId, chargeKeyPrefix });
 }

@@ -52,10 +52,7 @@ export const notes = pgTable(
     retranscription: jsonb().$type<Retranscription>(),
     hasFreeRetranscription: boolean().notNull().default(true),
     createdAt: timestamp({ withTimezone: true }).notNull(),
-    updatedAt: timestamp({ withTimezone: true })
-      .notNull()
-      .defaultNow()
-      .$onUpdate(() => new Date()),
+    updatedAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
   },
   table => [index().on(table.ownerId), index().on(table.teamId)],
 );
