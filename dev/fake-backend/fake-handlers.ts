@@ -118,6 +118,7 @@ export const fakeHandlers: { [Name in RouteName]?: FakeHandler<Name> } = {
     provisionalText: CANNED_TEXTS.join(' '),
     languageDetected: 'en',
     errorCode: behavior.statusCode === 402 ? 'usage_limit_exceeded' : null,
+    processedByteCount: null,
   }),
 
   createTag({ library, params, body }) {

@@ -54,6 +54,7 @@ export function buildLocalNote(
     isRecording: row.isRecording,
     isOnServer: row.isOnServer,
     isUploadPending: row.uploadState === 'waiting' || row.uploadState === 'uploading',
+    uploadedByteCount: row.uploadedByteCount,
     localAudioPath: row.localAudioPath,
     isAudioDownloaded: row.isAudioDownloaded,
     playbackPositionMs: row.playbackPositionMs,

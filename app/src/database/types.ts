@@ -19,6 +19,7 @@ export interface LocalNote extends Note {
   isOnServer: boolean;
   /** The status is then `uploading`, with the uploaded fraction as `progress`, or `queued`. */
   isUploadPending: boolean;
+  uploadedByteCount: number;
   localAudioPath: string | null;
   /** True when the local file is the server's playable copy rather than the original. */
   isAudioDownloaded: boolean;

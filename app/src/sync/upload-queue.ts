@@ -96,7 +96,7 @@ export class UploadQueue {
   }
 
   /** Shows every started upload as queued, because no request is being made for it. */
-  markUploadsWaiting(): Promise<void> {
+  private markUploadsWaiting(): Promise<void> {
     return this.context.database.write(async tx => {
       const rows = await tx.db
         .select({ id: notes.id })

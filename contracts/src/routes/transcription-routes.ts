@@ -63,6 +63,8 @@ export const transcriptionRoutes = {
       languageDetected: z.string().nullable(),
       /** Why live text has stopped, such as `usage_limit_exceeded`. */
       errorCode: errorCodeSchema.nullable(),
+      /** The text changes only once more audio than this is uploaded; null during recognition. */
+      processedByteCount: countSchema.nullable(),
     }),
   },
 } as const satisfies Record<string, Route>;

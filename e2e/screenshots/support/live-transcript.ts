@@ -22,6 +22,7 @@ export async function scriptLiveTranscript(
     provisionalText: null,
     languageDetected,
     errorCode: null,
+    processedByteCount: null,
   };
   await page.route('**/notes/*/live', route => route.fulfill({ json }));
 }

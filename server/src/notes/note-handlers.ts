@@ -4,7 +4,7 @@ import { runTransaction } from '../database/database';
 import type { RouteHandlers } from '../http/route-handler';
 import { selectWinningEdits } from '../sync/field-edits';
 import { changeLanguage } from '../transcription/change-language';
-import { watchLiveTranscript } from '../transcription/live-transcription';
+import { watchLiveTranscript } from '../transcription/watch-live-transcript';
 import { listTranslations } from '../translations/translation-view';
 import { createNote } from './create-note';
 import { deleteNote } from './delete-note';

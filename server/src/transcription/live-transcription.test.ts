@@ -87,6 +87,40 @@ describe('while recording', () => {
     expect(await getUsedSeconds(recording.user)).toBe(30);
   });
 
+  test('a part that completes a chunk also gets provisional text for the audio after it', async () => {
+    const recording = await startRecording();
+    await recording.recordUntil(28);
+    await recording.poll();
+    await server.runAllJobs();
+
+    await recording.recordUntil(33);
+
+    const lastWord = speech.words.findLast(word => word.endMs <= 33_000);
+    expect((await recording.poll()).provisionalText.endsWith(lastWord.text)).toBe(true);
+  });
+
+  test('a poll has no processed byte count while text is being recognized', async () => {
+    const recording = await startRecording();
+    const release = recognizer.holdRequests();
+    await recording.uploadUntil(10);
+
+    const { processedByteCount } = await recording.poll();
+    release();
+
+    expect(processedByteCount).toBeNull();
+  });
+
+  test('a poll has the uploaded byte count once the text has arrived', async () => {
+    const recording = await startRecording();
+    await recording.uploadUntil(10);
+    await recording.poll();
+    await server.runAllJobs();
+
+    const { processedByteCount } = await recording.poll();
+
+    expect(processedByteCount).toBe((await recording.readSettled()).note.audioByteCount);
+  });
+
   test('no provisional text is produced when nobody reads it', async () => {
     const recording = await startRecording();
 

@@ -1,15 +1,12 @@
-import { and, eq, gte, isNull, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import type { Transaction } from '../database/database';
 import { definePreparedQuery } from '../database/prepared-query';
 import { users } from '../database/schema/accounts';
 import { notes } from '../database/schema/notes';
-import {
-  transcriptionChunks,
-  transcriptionRuns,
-  type RunRow,
-} from '../database/schema/transcription';
+import { transcriptionRuns, type RunRow } from '../database/schema/transcription';
 import { enqueueJob, type Job } from '../jobs/job';
+import { updateNoteWithoutSync } from '../notes/update-note';
 import { countFullChunks } from './chunk-layout';
 import { decodeAdtsChunk } from './decode-chunks';
 import { buildProvisionalText } from './provisional-text';
@@ -24,8 +21,10 @@ import {
 } from './runs';
 import type { ChunkWords } from './transcript-assembly';
 
-/** The new audio that makes a job due. With a part every 2 s, one runs every 4 s. */
+/** The new audio that makes a job due: each part of the app has more, and shorter parts add up. */
 const MIN_NEW_AUDIO_MS = 3500;
+/** The app sends its first part sooner. */
+const MIN_FIRST_AUDIO_MS = 2000;
 const LOWEST_PRIORITY = 32_767;
 
 /** Recognizes the unfinished chunk of a recording. It is not retried: the next one replaces it. */
@@ -42,7 +41,7 @@ export const recognizeProvisionalJob: Job<RunKey> = {
       if (!note.isAudioComplete) {
         const chunks = await listRecognizedChunks(transaction, run, run.mergedChunkCount);
         const provisionalText = buildProvisionalText(run, chunks);
-        await transaction.update(notes).set({ provisionalText }).where(eq(notes.id, note.id));
+        await updateNoteWithoutSync(transaction, note.id, { provisionalText });
       }
     });
   },
@@ -54,32 +53,26 @@ export const recognizeProvisionalJob: Job<RunKey> = {
   },
 };
 
-export function isProvisionalTextDue(run: RunRow, recordedMs: number): boolean {
+function isProvisionalTextDue(run: RunRow, recordedMs: number): boolean {
+  const dueMs =
+    run.provisionalEndMs === 0 ? MIN_FIRST_AUDIO_MS : run.provisionalEndMs + MIN_NEW_AUDIO_MS;
   return (
     run.errorCode === null &&
     !run.hasProvisionalJob &&
     run.watchedUntil !== null &&
     run.watchedUntil > new Date() &&
-    recordedMs >= run.provisionalEndMs + MIN_NEW_AUDIO_MS &&
+    recordedMs >= dueMs &&
     countFullChunks(recordedMs) === run.scheduledChunkCount
   );
 }
 
-/** Enqueues the job if it is due, and no earlier chunk would leave a gap before its text. */
+/** Enqueues the job if it is due. Its text is shown once the chunks before it are recognized. */
 export async function requestProvisionalText(
   transaction: Transaction,
   run: RunRow,
   recordedMs: number,
 ): Promise<void> {
-  const isPendingChunk = and(
-    eq(transcriptionChunks.runId, run.id),
-    gte(transcriptionChunks.index, run.mergedChunkCount),
-    isNull(transcriptionChunks.words),
-  );
-  if (
-    isProvisionalTextDue(run, recordedMs) &&
-    (await transaction.$count(transcriptionChunks, isPendingChunk)) === 0
-  ) {
+  if (isProvisionalTextDue(run, recordedMs)) {
     await updateRun(transaction, run, { hasProvisionalJob: true, provisionalEndMs: recordedMs });
     const options = { priority: LOWEST_PRIORITY };
     await enqueueJob(transaction, recognizeProvisionalJob, getRunKey(run), options);

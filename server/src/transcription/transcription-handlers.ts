@@ -1,9 +1,9 @@
 import { sendNoteAudio } from '../audio/send-audio';
 import { uploadAudioPart } from '../audio/upload-audio-part';
 import type { RouteHandlers } from '../http/route-handler';
-import { pollLiveTranscript } from './live-transcription';
 import { retranscribeNote } from './retranscribe-note';
 import { transcribeNote } from './transcribe-note';
+import { pollLiveTranscript } from './watch-live-transcript';
 
 export const transcriptionHandlers: RouteHandlers<
   'uploadAudioPart' | 'downloadAudio' | 'transcribeNote' | 'retranscribeNote' | 'pollLiveTranscript'

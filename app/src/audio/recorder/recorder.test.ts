@@ -73,6 +73,19 @@ describe('recording', () => {
     expect(measureAudioMs(await getNote())).toBe(3200);
   });
 
+  it('releases the audio for upload at every second checkpoint', async () => {
+    const { recorder, account, microphone } = await startRecording();
+    const reportProgress = jest.spyOn(account.actions, 'reportRecordingProgress');
+
+    for (let index = 0; index < 3; index++) {
+      await microphone.recordAudio(2560);
+    }
+    await recorder.pause('user');
+
+    // The third report is that of the pause.
+    expect(reportProgress).toHaveBeenCalledTimes(3);
+  });
+
   it('continues after a failed checkpoint and loses nothing', async () => {
     const { recorder, account, microphone, getNote, measureAudioMs } = await startRecording();
     const reportProgress = jest

@@ -1,9 +1,11 @@
+import { RECORDING_PART_INTERVAL_MS } from '@sayline/contracts';
 import type { RecordingActions } from '../../database/actions/recording-actions';
 import type { AppServices } from '../../services/app-services';
 import { getPeaks } from './levels';
 import { RecordingFile } from './recording-file';
 
-const CHECKPOINT_INTERVAL_MS = 2000;
+const CHECKPOINTS_PER_UPLOAD = 2;
+const CHECKPOINT_INTERVAL_MS = RECORDING_PART_INTERVAL_MS / CHECKPOINTS_PER_UPLOAD;
 
 /** One note's recording: its microphone, audio file and row. The caller serializes the methods. */
 export class Recording {
@@ -13,6 +15,7 @@ export class Recording {
   private partStartMs = 0;
   private partPositionMs = 0;
   private checkpointMs = 0;
+  private checkpointCount = 0;
 
   constructor(
     private readonly services: Pick<AppServices, 'audioRecorder' | 'fileStore'>,
@@ -44,7 +47,8 @@ export class Recording {
   async closeMicrophone(capMs: number): Promise<void> {
     // A native recorder that failed can reject here; the frames that it wrote are still valid.
     await this.services.audioRecorder.stop().catch(() => {});
-    await this.saveCheckpoint(capMs);
+    await this.file.appendNewFrames(capMs);
+    await this.releaseForUpload();
     // The frames are the true duration; the native clock runs on while the microphone is lost.
     this.partStartMs = this.checkpointMs = this.file.durationMs;
     this.partPositionMs = 0;
@@ -60,11 +64,12 @@ export class Recording {
     return { isCheckpointDue };
   }
 
-  /** Appends the new frames to the note's audio and releases them for upload. */
+  /** Appends the new frames to the note's audio and at times releases them for upload. */
   async saveCheckpoint(capMs: number): Promise<{ hasInvalidHeader: boolean }> {
     const result = await this.file.appendNewFrames(capMs);
-    const { byteCount, durationSec } = this.file;
-    await this.actions.reportRecordingProgress(this.noteId, { byteCount, durationSec });
+    if (this.checkpointCount++ % CHECKPOINTS_PER_UPLOAD === 0) {
+      await this.releaseForUpload();
+    }
     return result;
   }
 
@@ -80,5 +85,10 @@ export class Recording {
   async discard(): Promise<void> {
     await this.services.audioRecorder.stop().catch(() => {});
     await this.actions.discardRecording(this.noteId);
+  }
+
+  private releaseForUpload(): Promise<void> {
+    const { byteCount, durationSec } = this.file;
+    return this.actions.reportRecordingProgress(this.noteId, { byteCount, durationSec });
   }
 }

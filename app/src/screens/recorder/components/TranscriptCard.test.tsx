@@ -9,6 +9,7 @@ const NO_TEXT = {
   provisionalText: null,
   languageDetected: null,
   errorCode: null,
+  processedByteCount: null,
 };
 
 function startRecording(getLiveTranscript) {

@@ -1,9 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
+import { getLivePollDelayMs } from '@sayline/contracts';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useNote } from '../../../database/hooks/use-notes';
 import { useApi, useSyncStatus } from '../../../session/use-session';
-
-const POLL_INTERVAL_MS = 1000;
 
 type LiveTextNotice = 'offline' | 'wifi' | 'out_of_minutes' | 'unavailable';
 
@@ -26,7 +25,8 @@ export function useLiveTranscript(noteId: string | null): LiveTranscript {
   const { data, isError } = useQuery({
     queryKey: ['liveTranscript', noteId],
     queryFn: canPoll ? () => api.request('pollLiveTranscript', { params: { noteId } }) : skipToken,
-    refetchInterval: POLL_INTERVAL_MS,
+    refetchInterval: ({ state }) =>
+      getLivePollDelayMs(state.data?.processedByteCount ?? null, note?.uploadedByteCount ?? 0),
     retry: 2,
   });
 
