@@ -1,70 +1,27 @@
 import { AUTO_LANGUAGE } from '@sayline/contracts';
-import { and, eq, gte, isNotNull, isNull, ne, sql } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { convertBytesToSamples } from '../audio/pcm';
 import type { ServerContext } from '../context';
 import type { Transaction } from '../database/database';
-import { definePreparedQuery } from '../database/prepared-query';
-import { users } from '../database/schema/accounts';
-import { notes, type NoteRow } from '../database/schema/notes';
-import {
-  transcriptionChunks,
-  transcriptionRuns,
-  type ChunkRow,
-  type RunRow,
-} from '../database/schema/transcription';
+import type { NoteRow } from '../database/schema/notes';
+import { transcriptionChunks, type ChunkRow, type RunRow } from '../database/schema/transcription';
 import { ApiError } from '../http/api-error';
 import { enqueueJob, type Job } from '../jobs/job';
 import { updateNote } from '../notes/update-note';
+import {
+  clearChunksOfOtherLanguages,
+  findPendingChunk,
+  insertChunk,
+  listRecognizedChunks,
+  saveChunkResult,
+  type ChunkKey,
+} from './chunks';
 import { decideLanguage } from './decide-language';
 import { decodeAdtsChunk } from './decode-chunks';
 import { publishChunks } from './publish-chunks';
 import { recognizeAudioWithRetry } from './recognize-audio';
-import {
-  getRecognitionLanguage,
-  getRunKey,
-  hasRunFailed,
-  listRecognizedChunks,
-  updateRun,
-  withLockedRun,
-  type RunKey,
-} from './runs';
+import { getRecognitionLanguage, getRunKey, hasRunFailed, updateRun, withLockedRun } from './runs';
 import { stopRun } from './stop-run';
-
-interface ChunkKey extends RunKey {
-  chunkIndex: number;
-}
-
-const IS_PENDING_CHUNK = and(
-  eq(transcriptionChunks.runId, sql.placeholder('runId')),
-  eq(transcriptionChunks.index, sql.placeholder('chunkIndex')),
-  isNull(transcriptionChunks.words),
-);
-
-const selectPendingChunk = definePreparedQuery('select_pending_chunk', database =>
-  database
-    .select({
-      chunk: transcriptionChunks,
-      run: transcriptionRuns,
-      status: notes.status,
-      vocabulary: users.vocabulary,
-    })
-    .from(transcriptionChunks)
-    .innerJoin(transcriptionRuns, eq(transcriptionRuns.id, transcriptionChunks.runId))
-    .innerJoin(notes, eq(notes.id, transcriptionRuns.noteId))
-    .innerJoin(users, eq(users.id, notes.ownerId))
-    .where(IS_PENDING_CHUNK),
-);
-
-const updatePendingChunk = definePreparedQuery('update_pending_chunk', database =>
-  database
-    .update(transcriptionChunks)
-    .set({
-      words: sql`${sql.placeholder('words')}`,
-      language: sql`${sql.placeholder('language')}`,
-      isDefective: sql`${sql.placeholder('isDefective')}`,
-    })
-    .where(IS_PENDING_CHUNK),
-);
 
 export const recognizeChunkJob: Job<ChunkKey> = {
   name: 'recognize_chunk',
@@ -73,7 +30,7 @@ export const recognizeChunkJob: Job<ChunkKey> = {
   maxAttempts: 5,
 
   async run(context, key) {
-    const [row] = await selectPendingChunk(context.database, { ...key });
+    const row = await findPendingChunk(context.database, key);
     if (!row || hasRunFailed(row.run)) {
       return;
     }
@@ -87,18 +44,14 @@ export const recognizeChunkJob: Job<ChunkKey> = {
       vocabulary: row.vocabulary,
     });
     await withLockedRun(context, key, async (transaction, note, run) => {
-      await updatePendingChunk(transaction, {
-        ...key,
-        ...result,
-        words: JSON.stringify(result.words),
-      });
+      await saveChunkResult(transaction, key, result);
       await advanceRun(context, transaction, note, run);
     });
   },
 
   async handleExhaustion(context, key) {
     await withLockedRun(context, key, async (transaction, note, run) => {
-      if ((await selectPendingChunk(transaction, { ...key })).length > 0) {
+      if (await findPendingChunk(transaction, key)) {
         const error = new ApiError(
           'recognizer_unavailable',
           'The speech recognizer is unavailable',
@@ -116,7 +69,7 @@ export async function scheduleNextChunk(
   samplesKey: string | null,
 ): Promise<RunRow> {
   const index = run.scheduledChunkCount;
-  await transaction.insert(transcriptionChunks).values({ runId: run.id, index, samplesKey });
+  await insertChunk(transaction, { runId: run.id, index, samplesKey });
   await enqueueChunks(transaction, run, [{ index }]);
   return updateRun(transaction, run, { scheduledChunkCount: index + 1 });
 }
@@ -197,18 +150,11 @@ async function unifyLanguage(transaction: Transaction, previousRun: RunRow): Pro
       : previousRun;
   const language = getRecognitionLanguage(run);
   if (language !== null) {
-    const mismatchedChunks = await transaction
-      .update(transcriptionChunks)
-      .set({ words: null, language: null })
-      .where(
-        and(
-          eq(transcriptionChunks.runId, run.id),
-          gte(transcriptionChunks.index, run.mergedChunkCount),
-          isNotNull(transcriptionChunks.words),
-          ne(transcriptionChunks.language, language),
-        ),
-      )
-      .returning({ index: transcriptionChunks.index });
+    const mismatchedChunks = await clearChunksOfOtherLanguages(transaction, {
+      runId: run.id,
+      startIndex: run.mergedChunkCount,
+      language,
+    });
     await enqueueChunks(transaction, run, mismatchedChunks);
   }
   return run;

@@ -8,17 +8,11 @@ import { transcriptionRuns, type RunRow } from '../database/schema/transcription
 import { enqueueJob, type Job } from '../jobs/job';
 import { updateNoteWithoutSync } from '../notes/update-note';
 import { countFullChunks } from './chunk-layout';
+import { listRecognizedChunks } from './chunks';
 import { decodeAdtsChunk } from './decode-chunks';
 import { buildProvisionalText } from './provisional-text';
 import { recognizeAudio } from './recognize-audio';
-import {
-  getRecognitionLanguage,
-  getRunKey,
-  listRecognizedChunks,
-  updateRun,
-  withLockedRun,
-  type RunKey,
-} from './runs';
+import { getRecognitionLanguage, getRunKey, updateRun, withLockedRun, type RunKey } from './runs';
 import type { ChunkWords } from './transcript-assembly';
 
 /** The new audio that makes a job due: each part of the app has more, and shorter parts add up. */

@@ -1,21 +1,20 @@
 import { AUTO_LANGUAGE } from '@sayline/contracts';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { requestTitle } from '../answers/title-job';
 import { deletePartsIfUnused } from '../audio/join-audio-job';
 import type { Transaction } from '../database/database';
+import { definePreparedStatement } from '../database/prepared-query';
 import { segments, type NoteRow } from '../database/schema/notes';
 import type { RunRow } from '../database/schema/transcription';
 import type { TimedText } from '../inference/speech-recognizer';
 import { updateNote } from '../notes/update-note';
 import { refreshTranslations } from '../translations/refresh-translations';
 import { countChunks } from './chunk-layout';
+import { listRecognizedChunks } from './chunks';
 import { buildProvisionalText } from './provisional-text';
-import { deleteRun, listRecognizedChunks, updateRun } from './runs';
+import { deleteRun, updateRun } from './runs';
 import { appendChunks, finishAssembly, INITIAL_ASSEMBLY_STATE } from './transcript-assembly';
 import { countWords } from './word-count';
-
-/** A statement takes at most 65,535 parameters. */
-const INSERT_BATCH_SIZE = 5000;
 
 type TranscriptCounts = Pick<NoteRow, 'segmentCount' | 'wordCount'>;
 
@@ -75,6 +74,15 @@ function getDetectedLanguage({ languageDecided }: RunRow): string | null {
   return languageDecided === AUTO_LANGUAGE ? null : languageDecided;
 }
 
+const insertSegmentRows = definePreparedStatement(
+  'insert_segments',
+  sql`
+    insert into ${segments} (note_id, index, start_ms, end_ms, text)
+    select ${sql.placeholder('noteId')}, index, "startMs", "endMs", text
+    from json_to_recordset(${sql.placeholder('rows')}::json)
+      as segment(index int, "startMs" int, "endMs" int, text text)`,
+);
+
 /** Appends `newSegments` to a transcript of `counts`, and returns its new counts. */
 async function insertSegments(
   transaction: Transaction,
@@ -84,12 +92,9 @@ async function insertSegments(
 ): Promise<TranscriptCounts> {
   const rows = newSegments.map((segment, offset) => ({
     ...segment,
-    noteId,
     index: counts.segmentCount + offset,
   }));
-  for (let start = 0; start < rows.length; start += INSERT_BATCH_SIZE) {
-    await transaction.insert(segments).values(rows.slice(start, start + INSERT_BATCH_SIZE));
-  }
+  await insertSegmentRows(transaction, { noteId, rows: JSON.stringify(rows) });
   return {
     segmentCount: counts.segmentCount + rows.length,
     wordCount: rows.reduce((sum, row) => sum + countWords(row.text), counts.wordCount),

@@ -1,5 +1,5 @@
 import { AUTO_LANGUAGE } from '@sayline/contracts';
-import { and, eq, gte, lt, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import {
   getFirstRow,
@@ -9,12 +9,7 @@ import {
 } from '../database/database';
 import { definePreparedQuery, definePreparedUpdate } from '../database/prepared-query';
 import type { NoteRow } from '../database/schema/notes';
-import {
-  transcriptionChunks,
-  transcriptionRuns,
-  type ChunkRow,
-  type RunRow,
-} from '../database/schema/transcription';
+import { transcriptionRuns, type RunRow } from '../database/schema/transcription';
 import { enqueueJob, MAX_JOB_ATTEMPTS, type Job } from '../jobs/job';
 import { lockNoteIfExists } from '../notes/note-access';
 import { getNotePrefix } from '../notes/note-objects';
@@ -25,8 +20,6 @@ export interface RunKey {
   noteId: string;
   runId: string;
 }
-
-export type RecognizedChunk = ChunkRow & { words: NonNullable<ChunkRow['words']> };
 
 export function getRunKey(run: RunRow): RunKey {
   return { noteId: run.noteId, runId: run.id };
@@ -114,34 +107,4 @@ export async function updateRun<Run extends Pick<RunRow, 'id'>>(
 export async function deleteRun(transaction: Transaction, run: RunRow): Promise<void> {
   await transaction.delete(transcriptionRuns).where(eq(transcriptionRuns.id, run.id));
   await enqueueJob(transaction, deleteRunObjectsJob, getRunKey(run));
-}
-
-const selectRecognizedChunks = definePreparedQuery('select_recognized_chunks', database => {
-  const { runId, index, words } = transcriptionChunks;
-  const isInRange = and(
-    eq(runId, sql.placeholder('runId')),
-    gte(index, sql.placeholder('startIndex')),
-  );
-  const endIndex = sql`coalesce(
-    (select min(${index}) from ${transcriptionChunks} where ${isInRange} and ${words} is null),
-    ${sql.placeholder('chunkCount')})`;
-  return database
-    .select()
-    .from(transcriptionChunks)
-    .where(and(isInRange, lt(index, endIndex)))
-    .orderBy(index);
-});
-
-/** The chunks from `startIndex` up to the first that has not been recognized. */
-export async function listRecognizedChunks(
-  database: Queryable,
-  run: RunRow,
-  startIndex: number,
-): Promise<RecognizedChunk[]> {
-  if (startIndex === run.scheduledChunkCount) {
-    return [];
-  }
-  const range = { runId: run.id, startIndex, chunkCount: run.scheduledChunkCount };
-  const chunks = await selectRecognizedChunks(database, range);
-  return chunks.map(chunk => ({ ...chunk, words: chunk.words ?? [] }));
 }
