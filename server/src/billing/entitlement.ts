@@ -2,9 +2,10 @@ import { PRODUCTS, type Plan, type ProductId } from '@sayline/contracts';
 import { and, desc, eq, gt, sql } from 'drizzle-orm';
 import type { Queryable } from '../database/database';
 import { definePreparedQuery } from '../database/prepared-query';
+import { users } from '../database/schema/accounts';
 import { purchases, type PurchaseRow } from '../database/schema/billing';
-import type { TeamRow } from '../database/schema/teams';
-import { findMembership, type Membership } from '../teams/membership';
+import { teams, teamSeats, type TeamRow } from '../database/schema/teams';
+import type { Membership } from '../teams/membership';
 
 export interface Entitlement {
   plan: Plan;
@@ -15,50 +16,53 @@ export interface Entitlement {
   membership: Membership | undefined;
 }
 
-function isTeamsPurchase(purchase: PurchaseRow): boolean {
+type ActivePurchase = Pick<PurchaseRow, 'userId' | 'productId' | 'expiresAt'>;
+
+function isTeamsPurchase(purchase: ActivePurchase): boolean {
   return PRODUCTS[purchase.productId].plan === 'teams';
 }
 
-const selectActivePurchases = definePreparedQuery('select_active_purchases', database =>
-  database
-    .select()
-    .from(purchases)
-    .where(
+/** The user's seat, with each active purchase of the user or the team's owner, latest expiry first. */
+const selectEntitlementRows = definePreparedQuery('select_entitlement_rows', database => {
+  const { userId, productId, expiresAt } = purchases;
+  return database
+    .select({ team: teams, seatId: teamSeats.id, purchase: { userId, productId, expiresAt } })
+    .from(users)
+    .leftJoin(teamSeats, eq(teamSeats.userId, users.id))
+    .leftJoin(teams, eq(teams.id, teamSeats.teamId))
+    .leftJoin(
+      purchases,
       and(
-        eq(purchases.userId, sql.placeholder('userId')),
-        gt(purchases.expiresAt, sql.placeholder('now')),
+        sql`${userId} = any(array[${users.id}, ${teams.ownerId}])`,
+        gt(expiresAt, sql.placeholder('now')),
       ),
     )
-    .orderBy(desc(purchases.expiresAt)),
-);
-
-/** The latest expiry comes first. */
-function listActivePurchases(database: Queryable, userId: string): Promise<PurchaseRow[]> {
-  return selectActivePurchases(database, { userId, now: new Date() });
-}
-
-async function findTeamPurchase(
-  database: Queryable,
-  team: TeamRow,
-): Promise<PurchaseRow | undefined> {
-  return (await listActivePurchases(database, team.ownerId)).find(isTeamsPurchase);
-}
+    .where(eq(users.id, sql.placeholder('userId')))
+    .orderBy(desc(expiresAt));
+});
 
 export async function isTeamActive(database: Queryable, team: TeamRow): Promise<boolean> {
-  return (await findTeamPurchase(database, team)) !== undefined;
+  const rows = await selectEntitlementRows(database, { userId: team.ownerId, now: new Date() });
+  return rows.some(
+    ({ purchase }) => purchase?.userId === team.ownerId && isTeamsPurchase(purchase),
+  );
 }
 
 /** The plan in force now. */
 export async function getEntitlement(database: Queryable, userId: string): Promise<Entitlement> {
-  const membership = await findMembership(database, userId);
-  const ownPurchases = await listActivePurchases(database, userId);
+  const rows = await selectEntitlementRows(database, { userId, now: new Date() });
+  const { team, seatId } = rows[0] ?? {};
+  const listPurchases = (buyerId: string): ActivePurchase[] =>
+    rows.flatMap(row => (row.purchase?.userId === buyerId ? [row.purchase] : []));
+
+  const ownPurchases = listPurchases(userId);
   const ownPurchase = ownPurchases.find(isTeamsPurchase) ?? ownPurchases[0];
-  const teamPurchase = membership && (await findTeamPurchase(database, membership.team));
+  const teamPurchase = team && listPurchases(team.ownerId).find(isTeamsPurchase);
   const purchase = teamPurchase ?? ownPurchase;
   return {
     plan: purchase ? PRODUCTS[purchase.productId].plan : 'free',
     expiresAt: purchase?.expiresAt ?? null,
     productId: ownPurchase?.productId ?? null,
-    membership,
+    membership: team && seatId ? { team, seatId } : undefined,
   };
 }
