@@ -1,12 +1,12 @@
 import { expect, it } from 'vitest';
 import { getLivePollDelayMs } from './live-schedule';
 
-it('polls soon while the server is recognizing', () => {
-  expect(getLivePollDelayMs(null, 100)).toBe(800);
+it('polls every second while the server is recognizing', () => {
+  expect(getLivePollDelayMs(null, 100)).toBe(1000);
 });
 
-it('polls soon after more audio was uploaded', () => {
-  expect(getLivePollDelayMs(100, 200)).toBe(800);
+it('leaves the server time to recognize a new part', () => {
+  expect(getLivePollDelayMs(100, 200)).toBe(1500);
 });
 
 it('polls rarely while the text covers all uploaded audio', () => {

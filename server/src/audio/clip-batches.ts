@@ -3,7 +3,7 @@ import { ignoreAudioError } from './audio-error';
 import { decodeAdtsClips, type AdtsClip } from './decode-audio';
 
 /** Starting ffmpeg costs as much CPU as decoding about twenty clips, so a busy process waits. */
-const DELAY_PER_RECENT_CLIP_MS = 40;
+const DELAY_PER_RECENT_CLIP_MS = 60;
 const MAX_DELAY_MS = 1000;
 const RECENT_DURATION_MS = 1000;
 const MAX_BATCH_CLIP_COUNT = 40;

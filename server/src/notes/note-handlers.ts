@@ -4,6 +4,7 @@ import { runTransaction } from '../database/database';
 import type { RouteHandlers } from '../http/route-handler';
 import { selectWinningEdits } from '../sync/field-edits';
 import { changeLanguage } from '../transcription/change-language';
+import { getProvisionalText } from '../transcription/provisional-text';
 import { watchLiveTranscript } from '../transcription/watch-live-transcript';
 import { listTranslations } from '../translations/translation-view';
 import { createNote } from './create-note';
@@ -30,10 +31,8 @@ export const noteHandlers: RouteHandlers<'createNote' | 'getNote' | 'updateNote'
   createNote,
 
   async getNote(context, { user, note: row }) {
-    const { id, provisionalText } = row;
-    if (row.ownerId === user.id) {
-      await watchLiveTranscript(context, row);
-    }
+    const { id } = row;
+    const liveState = row.ownerId === user.id ? await watchLiveTranscript(context, row) : undefined;
     const note = await getNoteForReader(context, user.id, id);
     const segments = await listSegments(context.database, id);
     return {
@@ -42,7 +41,7 @@ export const noteHandlers: RouteHandlers<'createNote' | 'getNote' | 'updateNote'
       transcript: buildTranscript(note, segments),
       translations: await listTranslations(context.database, id),
       answers: await listAnswers(context.database, id),
-      provisionalText,
+      provisionalText: liveState ? await getProvisionalText(context.database, liveState.run) : null,
     };
   },
 

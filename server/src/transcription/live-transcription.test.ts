@@ -5,6 +5,8 @@ import { generateToneSpeech } from '@sayline/dev/models/speech/tone-speech';
 import { setUpTranscriptionTest } from '@sayline/dev/testing/server/set-up-transcription-test';
 import { importAudio, uploadAudio } from '@sayline/dev/testing/server/upload-audio';
 import { describe, expect, test } from 'vitest';
+import { getDurationMs } from '../audio/pcm';
+import { findRun } from './runs';
 
 const { server, recognizer, readNote, readSettledNote, getUsedSeconds, listObjectNames } =
   await setUpTranscriptionTest();
@@ -97,6 +99,24 @@ describe('while recording', () => {
 
     const lastWord = speech.words.findLast(word => word.endMs <= 33_000);
     expect((await recording.poll()).provisionalText.endsWith(lastWord.text)).toBe(true);
+  });
+
+  test("a chunk's provisional text stays until the chunk is recognized", async () => {
+    const recording = await startRecording();
+    await recording.recordUntil(28);
+    await recording.poll();
+    await server.runAllJobs();
+    const { provisionalText } = await recording.poll();
+    const release = recognizer.holdRequests(({ samples }) => getDurationMs(samples) === 30_000);
+
+    await recording.uploadUntil(33);
+    await expect
+      .poll(() => findRun(server.context.database, recording.noteId), { timeout: 30_000 })
+      .toMatchObject({ hasProvisionalJob: false });
+
+    const live = await recording.poll();
+    release();
+    expect(live.provisionalText).toBe(provisionalText);
   });
 
   test('a poll has no processed byte count while text is being recognized', async () => {

@@ -6,16 +6,13 @@ import { users } from '../database/schema/accounts';
 import { notes } from '../database/schema/notes';
 import { transcriptionRuns, type RunRow } from '../database/schema/transcription';
 import { enqueueJob, type Job } from '../jobs/job';
-import { updateNoteWithoutSync } from '../notes/update-note';
 import { countFullChunks } from './chunk-layout';
-import { listRecognizedChunks } from './chunks';
 import { decodeAdtsChunk } from './decode-chunks';
-import { buildProvisionalText } from './provisional-text';
 import { recognizeAudio } from './recognize-audio';
-import { getRecognitionLanguage, getRunKey, updateRun, withLockedRun, type RunKey } from './runs';
+import { getRecognitionLanguage, getRunKey, updateRun, type RunKey } from './runs';
 import type { ChunkWords } from './transcript-assembly';
 
-/** The new audio that makes a job due: each part of the app has more, and shorter parts add up. */
+/** The new audio that makes a job due, which each 5 s part of the app exceeds. */
 const MIN_NEW_AUDIO_MS = 3500;
 /** The app sends its first part sooner. */
 const MIN_FIRST_AUDIO_MS = 2000;
@@ -27,23 +24,21 @@ export const recognizeProvisionalJob: Job<RunKey> = {
   pool: 'speech',
   maxAttempts: 1,
 
-  async run(context, key) {
-    const provisionalChunk = await recognizeUnfinishedChunk(context, key);
-    await withLockedRun(context, key, async (transaction, note, previousRun) => {
-      const values = { provisionalChunk, hasProvisionalJob: false };
-      const run = await updateRun(transaction, previousRun, values);
-      if (!note.isAudioComplete) {
-        const chunks = await listRecognizedChunks(transaction, run, run.mergedChunkCount);
-        const provisionalText = buildProvisionalText(run, chunks);
-        await updateNoteWithoutSync(transaction, note.id, { provisionalText });
-      }
-    });
+  // The note is not locked: while `hasProvisionalJob` is set, only this job writes these columns.
+  async run(context, { runId }) {
+    const [row] = await selectLiveRun(context.database, { runId });
+    const provisionalChunks = row
+      ? await recognizeUnfinishedChunk(context, row.run, row.vocabulary)
+      : [];
+    await updateRun(
+      context.database,
+      { id: runId },
+      { provisionalChunks, hasProvisionalJob: false },
+    );
   },
 
-  async handleExhaustion(context, key) {
-    await withLockedRun(context, key, (transaction, _note, run) =>
-      updateRun(transaction, run, { hasProvisionalJob: false }),
-    );
+  async handleExhaustion({ database }, { runId }) {
+    await updateRun(database, { id: runId }, { hasProvisionalJob: false });
   },
 };
 
@@ -84,15 +79,12 @@ const selectLiveRun = definePreparedQuery('select_live_run', database =>
     ),
 );
 
+/** Returns the run's new `provisionalChunks`. */
 async function recognizeUnfinishedChunk(
   context: ServerContext,
-  { runId }: RunKey,
-): Promise<ChunkWords | null> {
-  const [row] = await selectLiveRun(context.database, { runId });
-  if (!row) {
-    return null;
-  }
-  const { run, vocabulary } = row;
+  run: RunRow,
+  vocabulary: string[],
+): Promise<ChunkWords[]> {
   const index = countFullChunks(run.provisionalEndMs);
   const { words } = await recognizeAudio(context.speechRecognizer, {
     samples: await decodeAdtsChunk(context, run.noteId, index),
@@ -100,5 +92,8 @@ async function recognizeUnfinishedChunk(
     vocabulary,
     isRetry: false,
   });
-  return { index, words };
+  const unmergedChunks = run.provisionalChunks.filter(
+    chunk => chunk.index >= run.mergedChunkCount && chunk.index < index,
+  );
+  return [...unmergedChunks, { index, words }];
 }

@@ -1,13 +1,14 @@
+import type { Queryable } from '../database/database';
 import type { RunRow } from '../database/schema/transcription';
+import { listRecognizedChunks } from './chunks';
 import { joinWords } from './timed-words';
-import { mergeChunk, type ChunkWords } from './transcript-assembly';
+import { mergeChunk } from './transcript-assembly';
 
-/** Returns the speech after the published segments. `unmergedChunks` follow the merged ones. */
-export function buildProvisionalText(run: RunRow, unmergedChunks: ChunkWords[]): string | null {
-  const { provisionalChunk, mergedChunkCount, assembly } = run;
-  const chunks =
-    provisionalChunk?.index === mergedChunkCount + unmergedChunks.length
-      ? [...unmergedChunks, provisionalChunk]
-      : unmergedChunks;
-  return joinWords(chunks.reduce(mergeChunk, assembly.pendingWords)) || null;
+/** Returns the speech after the segments that `run` has published, as far as it has no gap. */
+export async function getProvisionalText(database: Queryable, run: RunRow): Promise<string | null> {
+  const unmergedChunks = await listRecognizedChunks(database, run, run.mergedChunkCount);
+  const nextIndex = run.mergedChunkCount + unmergedChunks.length;
+  const nextChunks = run.provisionalChunks.filter(chunk => chunk.index === nextIndex);
+  const words = [...unmergedChunks, ...nextChunks].reduce(mergeChunk, run.assembly.pendingWords);
+  return joinWords(words) || null;
 }

@@ -11,7 +11,6 @@ import { updateNote } from '../notes/update-note';
 import { refreshTranslations } from '../translations/refresh-translations';
 import { countChunks } from './chunk-layout';
 import { listRecognizedChunks } from './chunks';
-import { buildProvisionalText } from './provisional-text';
 import { deleteRun, updateRun } from './runs';
 import { appendChunks, finishAssembly, INITIAL_ASSEMBLY_STATE } from './transcript-assembly';
 import { countWords } from './word-count';
@@ -59,13 +58,10 @@ export async function publishChunks(
     return;
   }
   const counts = await insertSegments(transaction, note.id, note, step.segments);
-  const provisionalText = note.isAudioComplete
-    ? null
-    : buildProvisionalText(run, chunks.slice(finalCount));
   await updateNote(
     transaction,
     note.id,
-    { ...counts, progress, provisionalText, languageDetected: getDetectedLanguage(run) },
+    { ...counts, progress, languageDetected: getDetectedLanguage(run) },
     { segmentRange: { start: note.segmentCount, end: counts.segmentCount } },
   );
 }
@@ -147,7 +143,6 @@ async function finishRun(
       errorCode: null,
       errorMessage: null,
       progress: 1,
-      provisionalText: null,
       languageDetected: getDetectedLanguage(run),
       modelVersion,
     },

@@ -52,7 +52,6 @@ export async function clearTranscript(transaction: Transaction, note: NoteRow): 
     wordCount: 0,
     progress: 0,
     languageDetected: null,
-    provisionalText: null,
     transcriptRevision: note.transcriptRevision + (note.segmentCount > 0 ? 1 : 0),
   };
   const segmentRange = { start: 0, end: note.segmentCount };

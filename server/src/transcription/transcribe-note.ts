@@ -84,7 +84,7 @@ async function completeAudio(
 ): Promise<NoteRow> {
   const priority = Math.floor(durationMs / 60_000);
   await enqueueJob(transaction, joinAudioJob, { noteId: note.id }, { priority });
-  const values = { isAudioComplete: true, durationMs, provisionalText: null };
+  const values = { isAudioComplete: true, durationMs };
   // Not recorded for sync here: the status change that follows takes that lock last.
   return updateNoteWithoutSync(transaction, note.id, values);
 }

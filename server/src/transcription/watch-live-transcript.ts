@@ -4,12 +4,13 @@ import type { ServerContext } from '../context';
 import { runTransaction, type Transaction } from '../database/database';
 import { definePreparedQuery } from '../database/prepared-query';
 import { notes, type NoteRow } from '../database/schema/notes';
-import { transcriptionRuns } from '../database/schema/transcription';
+import { transcriptionRuns, type RunRow } from '../database/schema/transcription';
 import type { RouteHandler } from '../http/route-handler';
 import { lockNoteIfExists } from '../notes/note-access';
 import { listSegments } from '../notes/segments';
 import { getRemainingSeconds } from '../usage/usage-ledger';
 import { requestProvisionalText } from './provisional-job';
+import { getProvisionalText } from './provisional-text';
 import { updateRun } from './runs';
 import { findOrCreateRun } from './start-transcription';
 
@@ -17,17 +18,11 @@ const RECENT_SEGMENT_COUNT = 30;
 /** One poll keeps provisional text coming for this long. It is extended after half of that. */
 const WATCH_DURATION_MS = 16_000;
 
-/** One statement reads the text and the jobs' state, so that the two are consistent. */
+/** One statement reads both rows, so that the provisional text continues the segments. */
 const selectLiveState = definePreparedQuery('select_live_state', database => {
-  const { audioByteCount, segmentCount, provisionalText, languageDetected } = notes;
-  const { id, errorCode, watchedUntil, hasProvisionalJob } = transcriptionRuns;
-  const { mergedChunkCount, scheduledChunkCount } = transcriptionRuns;
+  const { audioByteCount, segmentCount, languageDetected } = notes;
   return database
-    .select({
-      note: { audioByteCount, segmentCount, provisionalText, languageDetected },
-      run: { id, errorCode, watchedUntil },
-      isRecognizing: sql<boolean>`${hasProvisionalJob} or ${mergedChunkCount} < ${scheduledChunkCount}`,
-    })
+    .select({ note: { audioByteCount, segmentCount, languageDetected }, run: transcriptionRuns })
     .from(transcriptionRuns)
     .innerJoin(notes, eq(notes.id, transcriptionRuns.noteId))
     .where(eq(notes.id, sql.placeholder('noteId')));
@@ -75,15 +70,20 @@ async function startWatching(transaction: Transaction, noteId: string): Promise<
   await requestProvisionalText(transaction, run, recordedMs ?? 0);
 }
 
+function isRecognizing(run: RunRow): boolean {
+  return run.hasProvisionalJob || run.mergedChunkCount < run.scheduledChunkCount;
+}
+
 export const pollLiveTranscript: RouteHandler<'pollLiveTranscript'> = async (context, { note }) => {
+  const { database } = context;
   const state = await watchLiveTranscript(context, note);
-  const { audioByteCount, segmentCount, provisionalText, languageDetected } = state?.note ?? note;
+  const { audioByteCount, segmentCount, languageDetected } = state?.note ?? note;
   const range = { start: segmentCount - RECENT_SEGMENT_COUNT, end: segmentCount };
   return {
-    recentSegments: segmentCount > 0 ? await listSegments(context.database, note.id, range) : [],
-    provisionalText,
+    recentSegments: segmentCount > 0 ? await listSegments(database, note.id, range) : [],
+    provisionalText: state ? await getProvisionalText(database, state.run) : null,
     languageDetected,
     errorCode: state?.run.errorCode ?? note.errorCode,
-    processedByteCount: state?.isRecognizing ? null : audioByteCount,
+    processedByteCount: state && isRecognizing(state.run) ? null : audioByteCount,
   };
 };

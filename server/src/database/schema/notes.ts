@@ -44,7 +44,6 @@ export const notes = pgTable(
     isAudioComplete: boolean().notNull().default(false),
     remoteAudioKey: text(),
     peaks: jsonb().$type<number[]>().notNull().default([]),
-    provisionalText: text(),
     transcriptRevision: integer().notNull().default(0),
     segmentCount: integer().notNull().default(0),
     wordCount: integer().notNull().default(0),

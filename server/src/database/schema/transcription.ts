@@ -66,7 +66,8 @@ export const transcriptionRuns = pgTable('transcription_runs', {
   hasProvisionalJob: boolean().notNull().default(false),
   /** The length of the recording when provisional text was last requested. */
   provisionalEndMs: integer().notNull().default(0),
-  provisionalChunk: jsonb().$type<ChunkWords>(),
+  /** The unfinished chunk's words, and those of earlier chunks until they are merged. */
+  provisionalChunks: jsonb().$type<ChunkWords[]>().notNull().default([]),
 });
 export type RunRow = typeof transcriptionRuns.$inferSelect;
 
