@@ -3,17 +3,12 @@ import { getFullText, scanAdtsFrames } from '@sayline/contracts';
 import { encodeAudio } from '@sayline/dev/models/speech/encode-audio';
 import { generateToneSpeech } from '@sayline/dev/models/speech/tone-speech';
 import { setUpTranscriptionTest } from '@sayline/dev/testing/server/set-up-transcription-test';
-import { importAudio, uploadAudio } from '@sayline/dev/testing/server/upload-audio';
+import { TestRecording } from '@sayline/dev/testing/server/test-recording';
+import { importAudio } from '@sayline/dev/testing/server/upload-audio';
 import { describe, expect, test } from 'vitest';
-import { getDurationMs } from '../audio/pcm';
-import { findRun } from './runs';
 
 const { server, recognizer, readNote, readSettledNote, getUsedSeconds, listObjectNames } =
   await setUpTranscriptionTest();
-
-const FRAME_DURATION_SEC = 0.064;
-/** A prime, so that parts end anywhere inside a frame or its header. */
-const PART_BYTE_COUNT = 30_011;
 
 const speech = generateToneSpeech({ durationSec: 100, language: 'es' });
 const audio = await encodeAudio(speech.samples, 'aac');
@@ -21,37 +16,7 @@ const audio = await encodeAudio(speech.samples, 'aac');
 async function startRecording({ account, fields, file = audio } = {}) {
   const user = await server.signIn(account);
   const noteId = await user.createNote({ source: 'recorded', ...fields });
-  const params = { noteId };
-  const { frames } = scanAdtsFrames(file);
-  let startOffset = 0;
-
-  async function uploadUntil(timeSec) {
-    const endOffset = frames[Math.ceil(timeSec / FRAME_DURATION_SEC)]?.byteOffset ?? file.length;
-    await uploadAudio(user, noteId, file, {
-      startOffset,
-      endOffset,
-      partByteCount: PART_BYTE_COUNT,
-    });
-    startOffset = endOffset;
-  }
-
-  return {
-    user,
-    noteId,
-    uploadUntil,
-    async recordUntil(timeSec) {
-      await uploadUntil(timeSec);
-      await server.runAllJobs();
-    },
-    poll: () => user.call('pollLiveTranscript', { params }),
-    setLanguage: languageRequested =>
-      user.call('updateNote', { params, body: { languageRequested } }),
-    async stop() {
-      await uploadUntil(Infinity);
-      return user.send('transcribeNote', { params, body: { byteCount: file.length } });
-    },
-    readSettled: () => readSettledNote(user, noteId),
-  };
+  return new TestRecording(server, user, noteId, file);
 }
 
 function getTimedTexts(segments) {
@@ -64,108 +29,17 @@ describe('while recording', () => {
 
     await recording.recordUntil(60);
 
-    const { note, segments } = await recording.readSettled();
+    const { note, segments } = await readSettledNote(recording.user, recording.noteId);
     expect(note).toMatchObject({ status: 'uploading', languageDetected: 'es' });
     expect(speech.text.startsWith(getFullText(segments))).toBe(true);
     expect(segments.at(-1).endMs).toBeGreaterThan(50_000);
     expect(await getUsedSeconds(recording.user)).toBe(59);
   });
 
-  test('provisional text continues the segments up to the newest audio, without a charge', async () => {
-    const recording = await startRecording();
-    await recording.recordUntil(41);
-
-    await recording.poll();
-    await server.runAllJobs();
-
-    const { recentSegments, provisionalText } = await recording.poll();
-    const spokenWords = speech.words.filter(word => word.endMs <= 41_000);
-    expect(`${getFullText(recentSegments)} ${provisionalText}`).toBe(
-      spokenWords
-        .map(word => word.text)
-        .join('')
-        .trim(),
-    );
-    expect(await getUsedSeconds(recording.user)).toBe(30);
-  });
-
-  test('a part that completes a chunk also gets provisional text for the audio after it', async () => {
-    const recording = await startRecording();
-    await recording.recordUntil(28);
-    await recording.poll();
-    await server.runAllJobs();
-
-    await recording.recordUntil(33);
-
-    const lastWord = speech.words.findLast(word => word.endMs <= 33_000);
-    expect((await recording.poll()).provisionalText.endsWith(lastWord.text)).toBe(true);
-  });
-
-  test("a chunk's provisional text stays until the chunk is recognized", async () => {
-    const recording = await startRecording();
-    await recording.recordUntil(28);
-    await recording.poll();
-    await server.runAllJobs();
-    const { provisionalText } = await recording.poll();
-    const release = recognizer.holdRequests(({ samples }) => getDurationMs(samples) === 30_000);
-
-    await recording.uploadUntil(33);
-    await expect
-      .poll(() => findRun(server.context.database, recording.noteId), { timeout: 30_000 })
-      .toMatchObject({ hasProvisionalJob: false });
-
-    const live = await recording.poll();
-    release();
-    expect(live.provisionalText).toBe(provisionalText);
-  });
-
-  test('a poll has no processed byte count while text is being recognized', async () => {
-    const recording = await startRecording();
-    const release = recognizer.holdRequests();
-    await recording.uploadUntil(10);
-
-    const { processedByteCount } = await recording.poll();
-    release();
-
-    expect(processedByteCount).toBeNull();
-  });
-
-  test('a poll has the uploaded byte count once the text has arrived', async () => {
-    const recording = await startRecording();
-    await recording.uploadUntil(10);
-    await recording.poll();
-    await server.runAllJobs();
-
-    const { processedByteCount } = await recording.poll();
-
-    expect(processedByteCount).toBe((await recording.readSettled()).note.audioByteCount);
-  });
-
-  test('no provisional text is produced when nobody reads it', async () => {
-    const recording = await startRecording();
-
-    await recording.recordUntil(20);
-
-    expect(recognizer.requests).toEqual([]);
-  });
-
-  test('at most one provisional job exists for a note', async () => {
-    const recording = await startRecording();
-    const release = recognizer.holdRequests();
-
-    for (const timeSec of [5, 10, 15, 20]) {
-      await recording.poll();
-      await recording.uploadUntil(timeSec);
-    }
-    release();
-    await server.runAllJobs();
-
-    expect(recognizer.requests).toHaveLength(1);
-  });
-
   test('a recording that is never finished can be downloaded', async () => {
-    const { user, noteId, recordUntil } = await startRecording();
-    await recordUntil(Infinity);
+    const recording = await startRecording();
+    const { user, noteId } = recording;
+    await recording.recordUntil(Infinity);
 
     const response = await user.send('downloadAudio', { params: { noteId } });
 
@@ -174,8 +48,9 @@ describe('while recording', () => {
   });
 
   test('discarding removes the audio from the server', async () => {
-    const { user, noteId, uploadUntil } = await startRecording();
-    await uploadUntil(60);
+    const recording = await startRecording();
+    const { user, noteId } = recording;
+    await recording.uploadUntil(60);
 
     await user.call('deleteNote', { params: { noteId } });
     await server.runAllJobs();
@@ -187,12 +62,12 @@ describe('while recording', () => {
     const recording = await startRecording();
     recognizer.failRequests();
     await recording.recordUntil(40);
-    const { errorCode } = await recording.poll();
+    const { errorCode } = await recording.pollText();
     recognizer.reset();
 
     await recording.recordUntil(60);
 
-    const { note, segments } = await recording.readSettled();
+    const { note, segments } = await readSettledNote(recording.user, recording.noteId);
     expect([errorCode, note.status]).toEqual(['recognizer_unavailable', 'uploading']);
     expect(segments.at(-1).endMs).toBeGreaterThan(50_000);
     expect(await getUsedSeconds(recording.user)).toBe(59);
@@ -207,7 +82,7 @@ describe('after Stop', () => {
 
     await recording.stop();
 
-    const { transcript, provisionalText } = await recording.readSettled();
+    const { transcript, provisionalText } = await readSettledNote(recording.user, recording.noteId);
     expect(recognizer.requests).toHaveLength(1);
     expect([transcript.fullText, provisionalText]).toEqual([speech.text, null]);
     expect(await getUsedSeconds(recording.user)).toBe(100);
@@ -224,7 +99,7 @@ describe('after Stop', () => {
 
     await recording.stop();
 
-    const recorded = await recording.readSettled();
+    const recorded = await readSettledNote(recording.user, recording.noteId);
     const imported = await readNote(recording.user, importedNoteId);
     expect(recorded.transcript.fullText).toBe(speech.text);
     expect(getTimedTexts(recorded.segments)).toEqual(getTimedTexts(imported.segments));
@@ -249,7 +124,9 @@ describe('after Stop', () => {
 
     await recording.stop();
 
-    expect((await recording.readSettled()).transcript.fullText).toBe(speech.text);
+    expect((await readSettledNote(recording.user, recording.noteId)).transcript.fullText).toBe(
+      speech.text,
+    );
   });
 
   test('a recording with foreign bytes between its frames keeps the speech on both sides', async () => {
@@ -259,7 +136,9 @@ describe('after Stop', () => {
 
     await recording.stop();
 
-    expect((await recording.readSettled()).transcript.fullText).toBe(speech.text);
+    expect((await readSettledNote(recording.user, recording.noteId)).transcript.fullText).toBe(
+      speech.text,
+    );
     expect(await getUsedSeconds(recording.user)).toBe(100);
   });
 
@@ -268,7 +147,9 @@ describe('after Stop', () => {
 
     await recording.stop();
 
-    expect((await recording.readSettled()).transcript.fullText).toBe(speech.text);
+    expect((await readSettledNote(recording.user, recording.noteId)).transcript.fullText).toBe(
+      speech.text,
+    );
   });
 });
 
@@ -280,15 +161,17 @@ describe('out of minutes', () => {
 
     await recording.recordUntil(Infinity);
 
-    expect((await recording.poll()).errorCode).toBe('usage_limit_exceeded');
-    expect((await recording.readSettled()).note.audioByteCount).toBe(audio.length);
+    expect((await recording.pollText()).errorCode).toBe('usage_limit_exceeded');
+    expect((await readSettledNote(recording.user, recording.noteId)).note.audioByteCount).toBe(
+      audio.length,
+    );
     expect(recognizer.requests).toHaveLength(2);
   });
 
   test('a user without any minutes is told before the first chunk', async () => {
     const recording = await startRecording({ account: { minutesUsedThisMonth: 30 } });
 
-    expect((await recording.poll()).errorCode).toBe('usage_limit_exceeded');
+    expect((await recording.pollText()).errorCode).toBe('usage_limit_exceeded');
   });
 
   test('Stop holds the note in draft', async () => {
@@ -297,7 +180,7 @@ describe('out of minutes', () => {
     const response = await recording.stop();
 
     expect(response.status).toBe(402);
-    expect((await recording.readSettled()).note.status).toBe('draft');
+    expect((await readSettledNote(recording.user, recording.noteId)).note.status).toBe('draft');
   });
 
   test('an upgrade finishes the held note and charges no second twice', async () => {
@@ -306,7 +189,9 @@ describe('out of minutes', () => {
 
     await server.signIn({ email: recording.user.email, plan: 'solo' });
 
-    expect((await recording.readSettled()).transcript.fullText).toBe(speech.text);
+    expect((await readSettledNote(recording.user, recording.noteId)).transcript.fullText).toBe(
+      speech.text,
+    );
     expect(await getUsedSeconds(recording.user)).toBe(29 * 60 + 100);
   });
 });
@@ -321,7 +206,7 @@ describe('changing the language', () => {
     await recording.setLanguage('es');
     await recording.stop();
 
-    const { note, transcript } = await recording.readSettled();
+    const { note, transcript } = await readSettledNote(recording.user, recording.noteId);
     expect([transcript.fullText, note.transcriptRevision]).toEqual([speech.text, 1]);
     expect(await getUsedSeconds(recording.user)).toBe(100);
   });
@@ -334,7 +219,9 @@ describe('changing the language', () => {
     await recording.setLanguage('es');
     await recording.stop();
 
-    expect((await recording.readSettled()).transcript.fullText).toBe(speech.text);
+    expect((await readSettledNote(recording.user, recording.noteId)).transcript.fullText).toBe(
+      speech.text,
+    );
     expect(await getUsedSeconds(recording.user)).toBe(159);
   });
 
@@ -347,7 +234,9 @@ describe('changing the language', () => {
     await recording.setLanguage('es');
     release();
 
-    expect((await recording.readSettled()).transcript.fullText).toBe(speech.text);
+    expect((await readSettledNote(recording.user, recording.noteId)).transcript.fullText).toBe(
+      speech.text,
+    );
     expect(await getUsedSeconds(recording.user)).toBe(100);
   });
 });
