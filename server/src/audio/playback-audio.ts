@@ -38,14 +38,14 @@ interface Conversion {
   outputArguments: string[];
 }
 
-export interface PlaybackAudio {
+interface PlaybackAudio {
   filePath: string;
   extension: Conversion['extension'];
   durationMs: number;
   peaks: number[];
 }
 
-export interface PlaybackSource {
+interface PlaybackSource {
   filePath: string;
   durationMs: number;
   outputDirectory: string;

@@ -16,7 +16,7 @@ import { assertDurationWithinLimit } from './audio-error';
 import { getPartsPrefix, insertPart } from './audio-parts';
 
 /** Per account, in all notes that are not `done`: ten imports of the largest size. */
-export const MAX_UNTRANSCRIBED_BYTE_COUNT = 10 * MAX_AUDIO_BYTE_COUNT;
+const MAX_UNTRANSCRIBED_BYTE_COUNT = 10 * MAX_AUDIO_BYTE_COUNT;
 /** A note with this many parts takes no further small one. A 4-hour recording has 2,880. */
 export const MAX_PART_COUNT = 30_000;
 const SMALL_PART_BYTE_COUNT = 4096;

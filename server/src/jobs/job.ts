@@ -6,7 +6,7 @@ import { definePreparedQuery } from '../database/prepared-query';
 /** Each pool has its own concurrency, so that one kind of work cannot starve another. */
 export type JobPool = 'speech' | 'language' | 'audio' | 'playback' | 'general';
 
-export interface JobAttempt {
+interface JobAttempt {
   /** 1 for the first attempt. */
   attemptNumber: number;
   /** Aborted when the worker shuts down and the job has not finished in time. */
@@ -31,7 +31,7 @@ export const MAX_JOB_ATTEMPTS = 20;
 /** graphile-worker's limit leaves attempts for `handleExhaustion`, which can fail too. */
 const QUEUE_MAX_ATTEMPTS = MAX_JOB_ATTEMPTS + 5;
 
-export interface EnqueueOptions {
+interface EnqueueOptions {
   /** Lower runs first; a 16-bit integer. Default: 0. */
   priority?: number;
   delayMs?: number;

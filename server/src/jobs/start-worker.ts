@@ -19,7 +19,7 @@ const DRAIN_TIMEOUT_MS = 20_000;
 /** Each runner holds one connection for LISTEN; the others fetch and complete jobs. */
 const QUEUE_POOL_SIZE = 8;
 
-export interface Worker {
+interface Worker {
   /** Settles when a runner has ended, which without `stop` means that it failed. */
   ended: Promise<void>;
   /** Takes no further job, and resolves when the running ones have finished. */

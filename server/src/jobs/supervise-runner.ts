@@ -11,7 +11,7 @@ interface WatchedRunner {
   failed: Promise<unknown>;
 }
 
-export interface SupervisedRunner {
+interface SupervisedRunner {
   /** Resolves after `stop`, or when a failed runner could not be replaced. */
   ended: Promise<void>;
   stop(): Promise<void>;

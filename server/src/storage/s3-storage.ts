@@ -7,7 +7,7 @@ import { ObjectNotFoundError, type ByteRange, type ObjectStorage } from './objec
 const SOCKET_TIMEOUT_MS = 20_000;
 const MAX_KEYS_PER_DELETE = 1000;
 
-export interface S3StorageOptions {
+interface S3StorageOptions {
   endpoint: string;
   region: string;
   accessKeyId: string;
