@@ -41,23 +41,28 @@ const selectEntitlementRows = definePreparedQuery('select_entitlement_rows', dat
     .orderBy(desc(expiresAt));
 });
 
+type EntitlementRow = Awaited<ReturnType<typeof selectEntitlementRows>>[number];
+
+function listPurchases(rows: EntitlementRow[], buyerId: string): ActivePurchase[] {
+  return rows.flatMap(row => (row.purchase?.userId === buyerId ? [row.purchase] : []));
+}
+
+function findTeamPurchase(rows: EntitlementRow[], team: TeamRow): ActivePurchase | undefined {
+  return listPurchases(rows, team.ownerId).find(isTeamsPurchase);
+}
+
 export async function isTeamActive(database: Queryable, team: TeamRow): Promise<boolean> {
   const rows = await selectEntitlementRows(database, { userId: team.ownerId, now: new Date() });
-  return rows.some(
-    ({ purchase }) => purchase?.userId === team.ownerId && isTeamsPurchase(purchase),
-  );
+  return findTeamPurchase(rows, team) !== undefined;
 }
 
 /** The plan in force now. */
 export async function getEntitlement(database: Queryable, userId: string): Promise<Entitlement> {
   const rows = await selectEntitlementRows(database, { userId, now: new Date() });
   const { team, seatId } = rows[0] ?? {};
-  const listPurchases = (buyerId: string): ActivePurchase[] =>
-    rows.flatMap(row => (row.purchase?.userId === buyerId ? [row.purchase] : []));
-
-  const ownPurchases = listPurchases(userId);
+  const ownPurchases = listPurchases(rows, userId);
   const ownPurchase = ownPurchases.find(isTeamsPurchase) ?? ownPurchases[0];
-  const teamPurchase = team && listPurchases(team.ownerId).find(isTeamsPurchase);
+  const teamPurchase = team && findTeamPurchase(rows, team);
   const purchase = teamPurchase ?? ownPurchase;
   return {
     plan: purchase ? PRODUCTS[purchase.productId].plan : 'free',
