@@ -98,6 +98,20 @@ it('never reports "no results" while a query that has results is loading', async
   expect(values.map(value => value.results)).not.toContainEqual([]);
 });
 
+it('finds a note that arrives during the first load of a search', async () => {
+  const { getValue, rerender, receive } = await renderQuery(
+    query => useNoteSearch({ query, scope: 'own' }),
+    [],
+    '',
+  );
+  await waitFor(() => expect(getValue().results).toEqual([]));
+
+  rerender('bud');
+  await receive(buildNoteChanges({}, ['Budget.']));
+
+  await waitFor(() => expect(getValue().results).toHaveLength(1));
+});
+
 it('shows the first page of a long transcript before the rest', async () => {
   const { getValue, values } = await renderQuery(
     () => useSegments(id),

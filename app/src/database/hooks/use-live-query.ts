@@ -1,5 +1,6 @@
 import {
   useQuery,
+  type Query,
   type QueryClient,
   type QueryKey,
   type UseQueryOptions,
@@ -32,11 +33,20 @@ export function getLiveQueryOptions<Result>(
   };
 }
 
+async function invalidateQuery(queryClient: QueryClient, query: Query): Promise<void> {
+  if (query.state.status === 'pending') {
+    // TanStack Query ignores an invalidation during a first load, which may have read older data.
+    await Promise.allSettled([query.promise]);
+  }
+  await queryClient.invalidateQueries({ predicate: candidate => candidate === query });
+}
+
 export function invalidateLiveQueries(queryClient: QueryClient, topics: ReadonlySet<Topic>): void {
-  queryClient.invalidateQueries({
+  const queries = queryClient.getQueryCache().findAll({
     queryKey: [LIVE_QUERY_KEY],
     predicate: query => (query.meta?.topics as Topic[]).some(topic => topics.has(topic)),
   });
+  queries.forEach(query => invalidateQuery(queryClient, query));
 }
 
 /** Returns undefined until the first result. */
