@@ -6,7 +6,7 @@ const LANGUAGE_CODES = ['es', 'de', 'ar', 'fr'];
 
 async function renderPicker() {
   const onSelect = jest.fn();
-  await renderScreen(() => (
+  const { services } = await renderScreen(() => (
     <LanguagePickerSheet
       isOpen
       hasAuto
@@ -17,7 +17,7 @@ async function renderPicker() {
     />
   ));
   await screen.findByRole('radio', { name: 'Auto' });
-  return { onSelect };
+  return { onSelect, services };
 }
 
 function getListedNames() {
@@ -53,4 +53,13 @@ test('a chosen language moves to the top', async () => {
 
   await screen.findByRole('heading', { name: 'Recent' });
   expect(getListedNames()).toEqual(['Auto', 'Spanish', 'Arabic', 'French', 'German']);
+});
+
+test('a recent language that cannot be saved is reported', async () => {
+  const { services } = await renderPicker();
+  await services.sqlDriver.refuseWrites();
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Spanish' }));
+
+  expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
 });

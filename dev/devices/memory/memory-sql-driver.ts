@@ -30,6 +30,13 @@ export class MemorySqlDriver implements SqlDriver {
     };
   }
 
+  /** Fails every later write, as a full disk does. */
+  async refuseWrites(): Promise<void> {
+    for (const database of this.databases.values()) {
+      await database.execute('PRAGMA query_only = ON');
+    }
+  }
+
   async deleteDatabase(name: string): Promise<void> {
     this.databases.get(name)?.close();
     this.databases.delete(name);

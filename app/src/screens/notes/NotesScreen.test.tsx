@@ -230,17 +230,31 @@ describe('sync notices', () => {
     expect(await findCard('Roof')).toBeOnTheScreen();
   });
 
-  test('a change that the server refuses is reported until it is dismissed', async () => {
+  async function renderRefusedChange() {
     scriptApiRoutes({ updateNote: () => 'invalid_request' });
-    await renderScreen(NotesScreen, { changes: LIBRARY });
+    const { services } = await renderScreen(NotesScreen, { changes: LIBRARY });
     fireEvent(await findCard('Roof'), 'longPress');
     await pressButton('Rename');
     fireEvent.changeText(await screen.findByLabelText('Title'), 'Roof repair');
     await pressButton('Save');
     await screen.findByText(/A change to “Roof.*” wasn’t saved/);
+    return services;
+  }
+
+  test('a change that the server refuses is reported until it is dismissed', async () => {
+    await renderRefusedChange();
 
     await pressButton('Dismiss');
 
     await waitFor(() => expect(screen.queryByText(/wasn’t saved/)).toBeNull());
+  });
+
+  test('a dismissal that cannot be saved is reported', async () => {
+    const services = await renderRefusedChange();
+    await services.sqlDriver.refuseWrites();
+
+    await pressButton('Dismiss');
+
+    expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
   });
 });
