@@ -6,6 +6,7 @@ import { jobHeartbeats } from '../database/schema/jobs';
 
 const HEARTBEAT_INTERVAL_MS = 2000;
 const HEARTBEAT_DEADLINE = sql`now() - interval '10 seconds'`;
+const HIGHEST_PRIORITY = -32_768;
 
 async function recordHeartbeats(database: Database, jobIds: string[]): Promise<void> {
   if (jobIds.length > 0) {
@@ -16,15 +17,25 @@ async function recordHeartbeats(database: Database, jobIds: string[]): Promise<v
   }
 }
 
-/** graphile-worker alone keeps the jobs of a killed worker locked for four hours. */
+/**
+ * graphile-worker alone keeps the jobs of a killed worker locked for four hours. They have had
+ * their turn, so they do not wait behind the queue again.
+ */
 export async function unlockAbandonedJobs(database: Database): Promise<void> {
   await database.delete(jobHeartbeats).where(lt(jobHeartbeats.updatedAt, HEARTBEAT_DEADLINE));
-  await database.execute(sql`
-    select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
+  const { rows } = await database.execute<{ jobIds: string[] }>(sql`
+    select array_agg(id) as "jobIds",
+      graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
     from graphile_worker.jobs
     where locked_at < ${HEARTBEAT_DEADLINE}
       and id not in (select ${jobHeartbeats.jobId} from ${jobHeartbeats})
     having count(*) > 0`);
+  const [unlocked] = rows;
+  if (unlocked) {
+    await database.execute(sql`
+      select graphile_worker.reschedule_jobs(
+        ${sql.param(unlocked.jobIds)}, priority => ${HIGHEST_PRIORITY})`);
+  }
 }
 
 /** Reports `runningJobIds` as alive and unlocks abandoned jobs, until `signal` is aborted. */

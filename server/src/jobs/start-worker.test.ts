@@ -89,6 +89,23 @@ it('unlocks a job without a heartbeat', async () => {
   expect(await readLockOwner(id)).toBeNull();
 });
 
+it('runs an abandoned job before those that are waiting', async () => {
+  const startedNames = [];
+  const jobs = ['waiting', 'abandoned'].map(name =>
+    createJob(name, { pool: 'speech', run: () => startedNames.push(name) }),
+  );
+  await enqueueJob(database, jobs[0], {});
+  await insertLockedJob('abandoned', { hasHeartbeat: false });
+  await unlockAbandonedJobs(database);
+
+  const config = { ...server.context.config, SPEECH_CONCURRENCY: 1 };
+  const worker = await startWorker({ ...server.context, config }, jobs);
+  await server.runAllJobs();
+  await worker.stop();
+
+  expect(startedNames).toEqual(['abandoned', 'waiting']);
+});
+
 it('leaves a long job with a heartbeat locked', async () => {
   const id = await insertLockedJob('long_running', { hasHeartbeat: true });
 
