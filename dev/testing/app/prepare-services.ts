@@ -1,3 +1,4 @@
+import { afterEach } from '@jest/globals';
 import { createMemoryServices, type MemoryServices } from '../../devices/memory/memory-services';
 import { seedAccount } from './seed-account';
 
@@ -8,6 +9,13 @@ export type ServicesOptions = Parameters<typeof seedAccount>[1] & {
   isSignedOut?: boolean;
 };
 
+const preparedServices: MemoryServices[] = [];
+
+// A recording keeps its session open after unmounting. Online, its sync would keep Jest running.
+afterEach(() => {
+  preparedServices.splice(0).forEach(({ scenario }) => scenario.setState({ isOffline: true }));
+});
+
 /** Returns in-memory services that hold a signed-in account with `changes` applied. */
 export async function prepareServices({
   services = createMemoryServices(),
@@ -15,6 +23,7 @@ export async function prepareServices({
   isSignedOut = false,
   ...seed
 }: ServicesOptions): Promise<MemoryServices> {
+  preparedServices.push(services);
   if (!isSeeded && !isSignedOut) {
     await seedAccount(services, seed);
   }
