@@ -18,8 +18,8 @@ async function recordHeartbeats(database: Database, jobIds: string[]): Promise<v
 }
 
 /**
- * graphile-worker alone keeps the jobs of a killed worker locked for four hours. They have had
- * their turn, so they do not wait behind the queue again.
+ * graphile-worker alone keeps the jobs of a killed worker locked for four hours. Each unlocked job
+ * gets the highest priority, so that a backlog does not delay it further.
  */
 export async function unlockAbandonedJobs(database: Database): Promise<void> {
   await database.delete(jobHeartbeats).where(lt(jobHeartbeats.updatedAt, HEARTBEAT_DEADLINE));
