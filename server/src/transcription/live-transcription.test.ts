@@ -19,6 +19,10 @@ async function startRecording({ account, fields, file = audio } = {}) {
   return new TestRecording(server, user, noteId, file);
 }
 
+function readRecordedNote({ user, noteId }) {
+  return readSettledNote(user, noteId);
+}
+
 function getTimedTexts(segments) {
   return segments.map(({ text, startMs, endMs }) => ({ text, startMs, endMs }));
 }
@@ -29,7 +33,7 @@ describe('while recording', () => {
 
     await recording.recordUntil(60);
 
-    const { note, segments } = await readSettledNote(recording.user, recording.noteId);
+    const { note, segments } = await readRecordedNote(recording);
     expect(note).toMatchObject({ status: 'uploading', languageDetected: 'es' });
     expect(speech.text.startsWith(getFullText(segments))).toBe(true);
     expect(segments.at(-1).endMs).toBeGreaterThan(50_000);
@@ -67,7 +71,7 @@ describe('while recording', () => {
 
     await recording.recordUntil(60);
 
-    const { note, segments } = await readSettledNote(recording.user, recording.noteId);
+    const { note, segments } = await readRecordedNote(recording);
     expect([errorCode, note.status]).toEqual(['recognizer_unavailable', 'uploading']);
     expect(segments.at(-1).endMs).toBeGreaterThan(50_000);
     expect(await getUsedSeconds(recording.user)).toBe(59);
@@ -82,7 +86,7 @@ describe('after Stop', () => {
 
     await recording.stop();
 
-    const { transcript, provisionalText } = await readSettledNote(recording.user, recording.noteId);
+    const { transcript, provisionalText } = await readRecordedNote(recording);
     expect(recognizer.requests).toHaveLength(1);
     expect([transcript.fullText, provisionalText]).toEqual([speech.text, null]);
     expect(await getUsedSeconds(recording.user)).toBe(100);
@@ -99,7 +103,7 @@ describe('after Stop', () => {
 
     await recording.stop();
 
-    const recorded = await readSettledNote(recording.user, recording.noteId);
+    const recorded = await readRecordedNote(recording);
     const imported = await readNote(recording.user, importedNoteId);
     expect(recorded.transcript.fullText).toBe(speech.text);
     expect(getTimedTexts(recorded.segments)).toEqual(getTimedTexts(imported.segments));
@@ -124,9 +128,7 @@ describe('after Stop', () => {
 
     await recording.stop();
 
-    expect((await readSettledNote(recording.user, recording.noteId)).transcript.fullText).toBe(
-      speech.text,
-    );
+    expect((await readRecordedNote(recording)).transcript.fullText).toBe(speech.text);
   });
 
   test('a recording with foreign bytes between its frames keeps the speech on both sides', async () => {
@@ -136,9 +138,7 @@ describe('after Stop', () => {
 
     await recording.stop();
 
-    expect((await readSettledNote(recording.user, recording.noteId)).transcript.fullText).toBe(
-      speech.text,
-    );
+    expect((await readRecordedNote(recording)).transcript.fullText).toBe(speech.text);
     expect(await getUsedSeconds(recording.user)).toBe(100);
   });
 
@@ -147,9 +147,7 @@ describe('after Stop', () => {
 
     await recording.stop();
 
-    expect((await readSettledNote(recording.user, recording.noteId)).transcript.fullText).toBe(
-      speech.text,
-    );
+    expect((await readRecordedNote(recording)).transcript.fullText).toBe(speech.text);
   });
 });
 
@@ -162,9 +160,7 @@ describe('out of minutes', () => {
     await recording.recordUntil(Infinity);
 
     expect((await recording.pollText()).errorCode).toBe('usage_limit_exceeded');
-    expect((await readSettledNote(recording.user, recording.noteId)).note.audioByteCount).toBe(
-      audio.length,
-    );
+    expect((await readRecordedNote(recording)).note.audioByteCount).toBe(audio.length);
     expect(recognizer.requests).toHaveLength(2);
   });
 
@@ -180,7 +176,7 @@ describe('out of minutes', () => {
     const response = await recording.stop();
 
     expect(response.status).toBe(402);
-    expect((await readSettledNote(recording.user, recording.noteId)).note.status).toBe('draft');
+    expect((await readRecordedNote(recording)).note.status).toBe('draft');
   });
 
   test('an upgrade finishes the held note and charges no second twice', async () => {
@@ -189,9 +185,7 @@ describe('out of minutes', () => {
 
     await server.signIn({ email: recording.user.email, plan: 'solo' });
 
-    expect((await readSettledNote(recording.user, recording.noteId)).transcript.fullText).toBe(
-      speech.text,
-    );
+    expect((await readRecordedNote(recording)).transcript.fullText).toBe(speech.text);
     expect(await getUsedSeconds(recording.user)).toBe(29 * 60 + 100);
   });
 });
@@ -206,7 +200,7 @@ describe('changing the language', () => {
     await recording.setLanguage('es');
     await recording.stop();
 
-    const { note, transcript } = await readSettledNote(recording.user, recording.noteId);
+    const { note, transcript } = await readRecordedNote(recording);
     expect([transcript.fullText, note.transcriptRevision]).toEqual([speech.text, 1]);
     expect(await getUsedSeconds(recording.user)).toBe(100);
   });
@@ -219,9 +213,7 @@ describe('changing the language', () => {
     await recording.setLanguage('es');
     await recording.stop();
 
-    expect((await readSettledNote(recording.user, recording.noteId)).transcript.fullText).toBe(
-      speech.text,
-    );
+    expect((await readRecordedNote(recording)).transcript.fullText).toBe(speech.text);
     expect(await getUsedSeconds(recording.user)).toBe(159);
   });
 
@@ -234,9 +226,7 @@ describe('changing the language', () => {
     await recording.setLanguage('es');
     release();
 
-    expect((await readSettledNote(recording.user, recording.noteId)).transcript.fullText).toBe(
-      speech.text,
-    );
+    expect((await readRecordedNote(recording)).transcript.fullText).toBe(speech.text);
     expect(await getUsedSeconds(recording.user)).toBe(100);
   });
 });
